@@ -1,0 +1,16 @@
+import { StyleSheet } from 'react-native';
+
+import { useTheme } from './ThemeProvider';
+
+/** Returns a hook that yields `createStyles(theme)` as a style sheet, built once per theme. */
+export function makeStyles(createStyles) {
+  const stylesByTheme = new Map();
+
+  return function useStyles() {
+    const theme = useTheme();
+    if (!stylesByTheme.has(theme)) {
+      stylesByTheme.set(theme, StyleSheet.create(createStyles(theme)));
+    }
+    return stylesByTheme.get(theme);
+  };
+}
