@@ -1,0 +1,26 @@
+const connectionsByPage = new WeakMap();
+
+/** Proxies the page's Socket.IO connections, since offline emulation leaves WebSockets open. */
+export async function trackSockets(page) {
+  const connections = { isOffline: false, sockets: [] };
+  connectionsByPage.set(page, connections);
+  await page.routeWebSocket(/\/socket\.io\//, async (socket) => {
+    if (connections.isOffline) {
+      await socket.close();
+    } else {
+      connections.sockets.push(socket, socket.connectToServer());
+    }
+  });
+}
+
+export async function goOffline(page) {
+  const connections = connectionsByPage.get(page);
+  connections.isOffline = true;
+  await page.context().setOffline(true);
+  await Promise.all(connections.sockets.splice(0).map((socket) => socket.close()));
+}
+
+export async function goOnline(page) {
+  connectionsByPage.get(page).isOffline = false;
+  await page.context().setOffline(false);
+}
