@@ -37,7 +37,7 @@ const preview = {
   name: 'preview',
   port: PREVIEW_PORT,
   portVariable: 'PREVIEW_PORT',
-  address: `${PREVIEW_URL}?apiUrl=${apiUrl}`,
+  address: `${PREVIEW_URL}?api=${apiUrl}`,
   command: PREVIEW_COMMAND,
   cwd: MOBILE_DIRECTORY,
 };

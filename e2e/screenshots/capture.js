@@ -47,12 +47,19 @@ async function listSeriousViolations(page) {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
 }
 
+function resolveValue(valueOrFunction, api) {
+  return typeof valueOrFunction === 'function' ? valueOrFunction(api) : valueOrFunction;
+}
+
 async function openEntry(entry, state, { anonymousApi, openApp, signInDemoUser }) {
   const user = entry.login ? await signInDemoUser(entry.login) : null;
   const api = user?.api ?? anonymousApi;
   let waitUntilIdle;
   const page = await openApp(user, {
-    link: typeof entry.link === 'function' ? await entry.link(api) : entry.link,
+    link: await resolveValue(entry.link, api),
+    screen: entry.screen,
+    params: await resolveValue(entry.params, api),
+    location: entry.location ?? 'granted',
     viewport: state === 'small' ? SMALL_VIEWPORT : { ...PHONE_VIEWPORT, height: options.height },
     colorScheme: options.themes[0],
     reducedMotion: 'reduce',

@@ -11,6 +11,17 @@ function buildPreviewUrl(parameters) {
   return `${PREVIEW_URL}?${new URLSearchParams(entries)}`;
 }
 
+async function navigateToScreen(page, screen, params) {
+  await page.waitForFunction((name) => {
+    const navigation = globalThis.cutshot?.navigationRef;
+    return navigation?.isReady() && navigation.getRootState().routeNames.includes(name);
+  }, screen);
+  await page.evaluate(
+    (route) => globalThis.cutshot.navigationRef.navigate(...route),
+    [screen, params],
+  );
+}
+
 function createSignedInUser(request, { token, user }) {
   return { ...user, token, api: createApiClient(request, token) };
 }
@@ -55,17 +66,22 @@ export const test = baseTest.extend({
   /** Each call opens the app in its own browser context. An uncaught page error fails the test. */
   openApp: async ({ baseURL, browser, browserContexts, clock }, use) => {
     const pageErrors = [];
-    await use(async (user, { link, beforeLoad, ...contextOptions } = {}) => {
-      const context = await browser.newContext(contextOptions);
-      browserContexts.push(context);
-      await clock.synchronizeContext(context);
-      const page = await context.newPage();
-      page.on('pageerror', (error) => pageErrors.push(error.stack || error.message));
-      await trackSockets(page);
-      await beforeLoad?.(page);
-      await page.goto(buildPreviewUrl({ apiUrl: baseURL, token: user?.token, link }));
-      return page;
-    });
+    await use(
+      async (user, { link, screen, params, location, beforeLoad, ...contextOptions } = {}) => {
+        const context = await browser.newContext(contextOptions);
+        browserContexts.push(context);
+        await clock.synchronizeContext(context);
+        const page = await context.newPage();
+        page.on('pageerror', (error) => pageErrors.push(error.stack || error.message));
+        await trackSockets(page);
+        await beforeLoad?.(page);
+        await page.goto(buildPreviewUrl({ api: baseURL, token: user?.token, link, location }));
+        if (screen) {
+          await navigateToScreen(page, screen, params);
+        }
+        return page;
+      },
+    );
     expect(pageErrors, 'uncaught page errors').toEqual([]);
   },
 });
