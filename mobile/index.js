@@ -1,9 +1,10 @@
-/**
- * @format
- */
+import 'expo';
+import { registerApp } from './src/registerApp';
+import { createServices } from './src/services/createServices';
+import { createNativeAdapters } from './src/services/native';
+import { readBuildSettings } from './src/services/native/buildSettings';
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
-
-AppRegistry.registerComponent(appName, () => App);
+registerApp(initialProperties => {
+  const config = readBuildSettings(initialProperties);
+  return createServices(config, createNativeAdapters(config));
+});

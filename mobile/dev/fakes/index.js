@@ -1,0 +1,32 @@
+import { fakeDatePicker } from './datePicker';
+import { createFakeDeepLinks } from './deepLinks';
+import { createFakeGeolocation } from './geolocation';
+import { createFakeIdentityProvider } from './identityProvider';
+import {
+  createFakeClipboard,
+  createFakeCrashReporter,
+  createFakeHaptics,
+  createFakeKeepAwake,
+  createFakeSharing,
+} from './recorders';
+import { fakeTokenStorage } from './tokenStorage';
+
+const SAMPLE_IMAGE = { uri: 'file:///photo.jpg', name: 'photo.jpg', type: 'image/jpeg' };
+
+/** Returns a stand-in for each adapter in src/services/native. */
+export function createFakeAdapters() {
+  return {
+    appleSignIn: createFakeIdentityProvider({ email: 'ada@example.com', displayName: 'Ada Finch' }),
+    clipboard: createFakeClipboard(),
+    crashReporter: createFakeCrashReporter(),
+    datePicker: fakeDatePicker,
+    deepLinks: createFakeDeepLinks(),
+    geolocation: createFakeGeolocation(),
+    googleSignIn: createFakeIdentityProvider({ email: 'gus@example.com', displayName: 'Gus Lind' }),
+    haptics: createFakeHaptics(),
+    imagePicker: { pickImage: async () => SAMPLE_IMAGE },
+    keepAwake: createFakeKeepAwake(),
+    sharing: createFakeSharing(),
+    tokenStorage: fakeTokenStorage,
+  };
+}

@@ -1,0 +1,94 @@
+/**
+ * Keeps the latest results of allow-listed endpoints for reading offline.
+ *
+ * RTK Query drops an unused result on invalidation and after a minute, and its cache keys hold
+ * coordinates. This slice is therefore persisted instead of RTK Query's own state.
+ */
+import { createSlice, isPlainObject, isRejectedWithValue } from '@reduxjs/toolkit';
+import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query';
+import { baseApi } from '../api/baseApi';
+import { isConnectionError } from '../api/isConnectionError';
+
+const COORDINATE_NAMES = ['lat', 'lng', 'latitude', 'longitude'];
+
+export const offlineCacheSlice = createSlice({
+  name: 'offlineCache',
+  // Endpoint name -> [{key, data}], most recent first.
+  initialState: {},
+  reducers: {
+    resultSaved(state, { payload: { endpointName, key, data, limit } }) {
+      const otherResults = (state[endpointName] ?? []).filter(result => result.key !== key);
+      state[endpointName] = [{ key, data }, ...otherResults].slice(0, limit);
+    },
+  },
+});
+
+function omitCoordinates(args) {
+  if (!isPlainObject(args)) {
+    return args;
+  }
+  return Object.fromEntries(
+    Object.entries(args)
+      .filter(([name]) => !COORDINATE_NAMES.includes(name))
+      .map(([name, value]) => [name, omitCoordinates(value)]),
+  );
+}
+
+function describeQuery({ endpointName, originalArgs }) {
+  const isPaged = endpointName === 'listPages';
+  return {
+    isPaged,
+    endpointName: isPaged ? originalArgs.endpointName : endpointName,
+    key: defaultSerializeQueryArgs({ endpointName, queryArgs: omitCoordinates(originalArgs) }),
+  };
+}
+
+function keepFirstPage({ pages, pageParams }) {
+  return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
+}
+
+function saveChangedResults(store, previousQueries, limitsByEndpoint) {
+  for (const [cacheKey, query] of Object.entries(store.getState().api.queries)) {
+    if (query.data === undefined || query.data === previousQueries[cacheKey]?.data) {
+      continue;
+    }
+    const { endpointName, key, isPaged } = describeQuery(query);
+    const limit = limitsByEndpoint[endpointName];
+    if (limit) {
+      const data = isPaged ? keepFirstPage(query.data) : query.data;
+      store.dispatch(offlineCacheSlice.actions.resultSaved({ endpointName, key, data, limit }));
+    }
+  }
+}
+
+function restoreSavedResult(store, cacheKey) {
+  const { api, offlineCache } = store.getState();
+  const query = api.queries[cacheKey];
+  if (!query || query.data !== undefined) {
+    return;
+  }
+  const { endpointName, key } = describeQuery(query);
+  const result = offlineCache[endpointName]?.find(candidate => candidate.key === key);
+  if (result) {
+    store.dispatch(
+      baseApi.util.upsertQueryEntries([
+        { endpointName: query.endpointName, arg: query.originalArgs, value: result.data },
+      ]),
+    );
+  }
+}
+
+/** Saves each new result, and serves it again when its request cannot reach the server. */
+export function createOfflineCacheMiddleware(limitsByEndpoint) {
+  return store => next => action => {
+    const previousQueries = store.getState().api.queries;
+    const returnValue = next(action);
+    if (store.getState().api.queries !== previousQueries) {
+      saveChangedResults(store, previousQueries, limitsByEndpoint);
+    }
+    if (isRejectedWithValue(action) && isConnectionError(action.payload)) {
+      restoreSavedResult(store, action.meta.arg.queryCacheKey);
+    }
+    return returnValue;
+  };
+}
