@@ -28,13 +28,13 @@ export function DevPanel() {
   }
 
   const handleOpen = () =>
-    requestDevRoute('GET', '/dev/logins', loadedLogins => {
+    requestDevRoute('GET', '/dev/logins', (loadedLogins) => {
       setLogins(loadedLogins);
       setIsOpen(true);
     });
 
-  const handleSignIn = username =>
-    requestDevRoute('POST', `/dev/logins/${username}`, session => {
+  const handleSignIn = (username) =>
+    requestDevRoute('POST', `/dev/logins/${username}`, (session) => {
       setIsOpen(false);
       dispatch(signedIn(session));
     });

@@ -1,6 +1,7 @@
 import 'expo';
-import { TurboModuleRegistry } from 'react-native';
-import { registerApp } from '../src/registerApp';
+import { AppRegistry, TurboModuleRegistry } from 'react-native';
+import { App } from '../App';
+import { name as appName } from '../app.json';
 import { createServices } from '../src/services/createServices';
 import { createNativeAdapters } from '../src/services/native';
 import { readBuildSettings } from '../src/services/native/buildSettings';
@@ -14,13 +15,22 @@ function getMetroHostname() {
   return /^https?:\/\/([^/:]+)/.exec(scriptURL)?.[1] ?? 'localhost';
 }
 
-registerApp(initialProperties => {
-  const buildSettings = readBuildSettings(initialProperties);
-  const config = {
-    ...buildSettings,
-    apiUrl: buildSettings.apiUrl ?? getDevApiUrl(getMetroHostname()),
-  };
-  // The dev server verifies sign-in tokens with a stand-in, which accepts these adapters' tokens.
-  const { appleSignIn, googleSignIn } = createFakeAdapters(config);
-  return createServices(config, { ...createNativeAdapters(config), appleSignIn, googleSignIn });
-}, DevPanel);
+const config = { ...readBuildSettings(), apiUrl: getDevApiUrl(getMetroHostname()) };
+const fakes = createFakeAdapters(config);
+
+// The device's own adapters, except those whose server side is a stand-in too.
+const services = createServices(config, {
+  ...createNativeAdapters(config),
+  appleSignIn: fakes.appleSignIn,
+  googleSignIn: fakes.googleSignIn,
+});
+
+function Root() {
+  return (
+    <App services={services}>
+      <DevPanel />
+    </App>
+  );
+}
+
+AppRegistry.registerComponent(appName, () => Root);

@@ -34,7 +34,7 @@ export function createFakeApi(initialResponses = {}) {
     const route =
       exactRoute in responses
         ? exactRoute
-        : Object.keys(responses).find(candidate => matchesRoute(candidate, request));
+        : Object.keys(responses).find((candidate) => matchesRoute(candidate, request));
     return route ? responses[route] : apiError(404, 'not_found');
   }
 
@@ -58,7 +58,7 @@ export function createFakeApi(initialResponses = {}) {
 
   return {
     adapter,
-    getRequests: route => requests.filter(request => !route || matchesRoute(route, request)),
+    getRequests: (route) => requests.filter((request) => !route || matchesRoute(route, request)),
     setResponse(route, response) {
       responses[route] = response;
     },

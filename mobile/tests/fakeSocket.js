@@ -7,7 +7,7 @@ export function createFakeSocket({ isConnected = true } = {}) {
   const emitted = [];
 
   function notifyListeners(eventName, payload) {
-    (listenersByEvent[eventName] ?? []).forEach(listener => listener(payload));
+    (listenersByEvent[eventName] ?? []).forEach((listener) => listener(payload));
   }
 
   function setConnected(connected, reason) {
@@ -26,7 +26,9 @@ export function createFakeSocket({ isConnected = true } = {}) {
       return socket;
     },
     off(eventName, listener) {
-      listenersByEvent[eventName] = listenersByEvent[eventName]?.filter(item => item !== listener);
+      listenersByEvent[eventName] = listenersByEvent[eventName]?.filter(
+        (item) => item !== listener,
+      );
       return socket;
     },
     emit(eventName, payload) {
@@ -45,8 +47,8 @@ export function createFakeSocket({ isConnected = true } = {}) {
     disconnect: (reason = 'io client disconnect') => setConnected(false, reason),
 
     receive: (eventName, payload) => act(async () => notifyListeners(eventName, payload)),
-    getEmitted: eventName =>
-      emitted.filter(item => item.eventName === eventName).map(item => item.payload),
+    getEmitted: (eventName) =>
+      emitted.filter((item) => item.eventName === eventName).map((item) => item.payload),
     setAcknowledgement(eventName, acknowledge) {
       acknowledgers[eventName] = acknowledge;
     },

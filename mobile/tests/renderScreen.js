@@ -39,17 +39,19 @@ export async function renderScreen(Screen, options = {}) {
     connectivity: { hasNetwork: !offline, isServerReachable: true },
     ...state,
   });
-  const navigation = Object.fromEntries(RECORDED_NAVIGATION_METHODS.map(name => [name, jest.fn()]));
+  const navigation = Object.fromEntries(
+    RECORDED_NAVIGATION_METHODS.map((name) => [name, jest.fn()]),
+  );
 
   const view = render(
     <AppProviders services={services} store={store}>
       <NavigationContainer>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Test" initialParams={params}>
-            {props => <RecordingScreen {...props} Screen={Screen} navigationMocks={navigation} />}
+            {(props) => <RecordingScreen {...props} Screen={Screen} navigationMocks={navigation} />}
           </Stack.Screen>
         </Stack.Navigator>
-        {listeners.map(Listener => (
+        {listeners.map((Listener) => (
           <Listener key={Listener.name} />
         ))}
       </NavigationContainer>
@@ -58,7 +60,7 @@ export async function renderScreen(Screen, options = {}) {
   // Let the requests made on mount settle.
   await act(async () => {});
 
-  const setOffline = isOffline =>
+  const setOffline = (isOffline) =>
     act(async () => {
       store.dispatch(networkChanged(!isOffline));
       if (isOffline) {

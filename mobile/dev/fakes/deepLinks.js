@@ -6,6 +6,6 @@ export function createFakeDeepLinks(initialUrl = null) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    emitUrl: url => listeners.forEach(listener => listener(url)),
+    emitUrl: (url) => listeners.forEach((listener) => listener(url)),
   };
 }

@@ -2,12 +2,12 @@
 
 export function createFakeClipboard() {
   const copiedTexts = [];
-  return { copiedTexts, copyText: text => copiedTexts.push(text) };
+  return { copiedTexts, copyText: (text) => copiedTexts.push(text) };
 }
 
 export function createFakeCrashReporter() {
   const recordedErrors = [];
-  return { recordedErrors, recordError: error => recordedErrors.push(error) };
+  return { recordedErrors, recordError: (error) => recordedErrors.push(error) };
 }
 
 export function createFakeHaptics() {

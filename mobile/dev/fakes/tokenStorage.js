@@ -5,6 +5,6 @@ const TOKEN_KEY = 'fakeSessionToken';
 /** Unencrypted, and persistent so that reloading the preview is a cold start. */
 export const fakeTokenStorage = {
   loadToken: () => AsyncStorage.getItem(TOKEN_KEY),
-  saveToken: token => AsyncStorage.setItem(TOKEN_KEY, token),
+  saveToken: (token) => AsyncStorage.setItem(TOKEN_KEY, token),
   clearToken: () => AsyncStorage.removeItem(TOKEN_KEY),
 };

@@ -1,7 +1,7 @@
 /** Opens the browser's file chooser. A `File` has the `name` and `type` of a picked image. */
 export const browserImagePicker = {
   pickImage: () =>
-    new Promise(resolve => {
+    new Promise((resolve) => {
       const input = document.createElement('input');
       input.type = 'file';
       input.accept = 'image/*';

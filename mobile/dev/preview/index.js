@@ -1,9 +1,9 @@
 import 'expo';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppRegistry } from 'react-native';
+import { App } from '../../App';
 import { name as appName } from '../../app.json';
 import { navigationRef } from '../../src/navigation/navigationRef';
-import { registerApp } from '../../src/registerApp';
 import { createServices } from '../../src/services/createServices';
 import { sharing as systemSharing } from '../../src/services/native/sharing';
 import { DevPanel } from '../DevPanel';
@@ -56,7 +56,8 @@ async function startPreview() {
   window.cutshot = { navigationRef, services };
   await applySessionParameters(services);
   const hasPanel = !isAutomated && parameters.get('panel') !== '0';
-  registerApp(() => services, hasPanel ? DevPanel : undefined);
+  const Root = () => <App services={services}>{hasPanel && <DevPanel />}</App>;
+  AppRegistry.registerComponent(appName, () => Root);
   AppRegistry.runApplication(appName, { rootTag: document.getElementById('root') });
 }
 

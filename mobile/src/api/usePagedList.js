@@ -5,7 +5,7 @@ function getEndpointDefinition(endpointName) {
   let endpointDefinition;
   baseApi.enhanceEndpoints({
     endpoints: {
-      [endpointName]: definition => {
+      [endpointName]: (definition) => {
         endpointDefinition = definition;
       },
     },
@@ -15,11 +15,11 @@ function getEndpointDefinition(endpointName) {
 
 // The generator emits plain queries only. This endpoint turns any of them into an infinite query.
 const pagedApi = baseApi.injectEndpoints({
-  endpoints: build => ({
+  endpoints: (build) => ({
     listPages: build.infiniteQuery({
       infiniteQueryOptions: {
         initialPageParam: null,
-        getNextPageParam: lastPage => lastPage.nextCursor,
+        getNextPageParam: (lastPage) => lastPage.nextCursor,
       },
       query: ({ queryArg: { endpointName, args }, pageParam }) =>
         getEndpointDefinition(endpointName).query({ ...args, cursor: pageParam }),
@@ -36,7 +36,7 @@ const pagedApi = baseApi.injectEndpoints({
 export function usePagedList(endpoint, args = {}, options = {}) {
   const query = pagedApi.useListPagesInfiniteQuery({ endpointName: endpoint.name, args }, options);
   const pages = query.currentData?.pages;
-  const items = useMemo(() => pages?.flatMap(page => page.items) ?? [], [pages]);
+  const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
   return { ...query, items };
 }
 
@@ -45,7 +45,7 @@ export function updatePagedList(endpoint, args, updatePages) {
   return pagedApi.util.updateQueryData(
     'listPages',
     { endpointName: endpoint.name, args },
-    draft => {
+    (draft) => {
       updatePages(draft.pages);
     },
   );

@@ -4,5 +4,5 @@ import { useServices } from '../services/ServicesContext';
 /** Returns a function that resolves a server path, such as `/uploads/a.jpg`, to an absolute URL. */
 export function useServerUrl() {
   const { apiUrl } = useServices().config;
-  return useCallback(path => (path?.startsWith('/') ? `${apiUrl}${path}` : path), [apiUrl]);
+  return useCallback((path) => (path?.startsWith('/') ? `${apiUrl}${path}` : path), [apiUrl]);
 }

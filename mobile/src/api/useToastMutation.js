@@ -7,7 +7,7 @@ export function useToastMutation(useMutation, { successMessage } = {}) {
   const toast = useToast();
 
   const triggerWithToast = useCallback(
-    async args => {
+    async (args) => {
       const result = await trigger(args);
       if (result.error) {
         toast.showError(result.error);

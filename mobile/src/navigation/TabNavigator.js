@@ -12,7 +12,7 @@ const TAB_ICONS = {
   Profile: 'account-circle-outline',
 };
 
-const renderTabBar = props => <TabBar {...props} />;
+const renderTabBar = (props) => <TabBar {...props} />;
 
 export function TabNavigator() {
   return (

@@ -15,7 +15,7 @@ const LINKING_CONFIG = {
 
 /** Returns the path of a `cutshot://` or server URL, or null for any other URL. */
 export function getLinkPath(url, serverUrl) {
-  const prefix = [APP_SCHEME, `${serverUrl}/`].find(candidate => url?.startsWith(candidate));
+  const prefix = [APP_SCHEME, `${serverUrl}/`].find((candidate) => url?.startsWith(candidate));
   return prefix ? url.slice(prefix.length) : null;
 }
 

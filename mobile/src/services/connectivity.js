@@ -29,7 +29,7 @@ function useNetworkListener() {
     NetInfo.configure({
       reachabilityUrl: `${apiUrl}${HEALTH_PATH}`,
       reachabilityMethod: 'GET',
-      reachabilityTest: async response => response.ok,
+      reachabilityTest: async (response) => response.ok,
     });
     return NetInfo.addEventListener(({ isConnected }) => {
       dispatch(networkChanged(isConnected !== false));
@@ -73,7 +73,7 @@ function useRefetchTriggers() {
   }, [isOffline, dispatch]);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', appState => {
+    const subscription = AppState.addEventListener('change', (appState) => {
       dispatch(appState === 'active' ? onFocus() : onFocusLost());
     });
     return () => subscription.remove();

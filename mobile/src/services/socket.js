@@ -36,7 +36,7 @@ export function useSocketEvent(eventName, handler) {
 export function useIsSocketConnected() {
   const socket = useSocket();
   const subscribe = useCallback(
-    onChange => {
+    (onChange) => {
       socket.on('connect', onChange).on('disconnect', onChange);
       return () => socket.off('connect', onChange).off('disconnect', onChange);
     },

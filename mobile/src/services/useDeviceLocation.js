@@ -14,7 +14,7 @@ export function useDeviceLocation() {
   useEffect(() => {
     dispatch(locateDevice({ shouldPrompt: false }));
     // The user may have moved, or changed the permission in the system settings.
-    const subscription = AppState.addEventListener('change', appState => {
+    const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') {
         dispatch(locateDevice({ shouldPrompt: false }));
       }

@@ -15,6 +15,6 @@ export const connectivitySlice = createSlice({
 
 export const { networkChanged, serverReachabilityChanged } = connectivitySlice.actions;
 
-export const selectIsServerReachable = state => state.connectivity.isServerReachable;
+export const selectIsServerReachable = (state) => state.connectivity.isServerReachable;
 export const selectIsOffline = ({ connectivity }) =>
   !connectivity.hasNetwork || !connectivity.isServerReachable;

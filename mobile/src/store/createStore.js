@@ -12,8 +12,8 @@ import { preferencesSlice } from './preferencesSlice';
 import { createSessionMiddleware } from './sessionMiddleware';
 import { sessionSlice, signedOut } from './sessionSlice';
 
-const mergeFeatureConfigs = key =>
-  Object.assign({}, ...featureStoreConfigs.map(config => config[key]));
+const mergeFeatureConfigs = (key) =>
+  Object.assign({}, ...featureStoreConfigs.map((config) => config[key]));
 
 const appReducer = combineReducers({
   api: baseApi.reducer,
@@ -53,7 +53,7 @@ const persistConfig = {
     'offlineCache',
     'preferences',
     'session',
-    ...featureStoreConfigs.flatMap(config => config.persistedReducers ?? []),
+    ...featureStoreConfigs.flatMap((config) => config.persistedReducers ?? []),
   ],
 };
 
@@ -61,7 +61,7 @@ export function createStore(services, preloadedState) {
   return configureStore({
     reducer: persistReducer(persistConfig, rootReducer),
     preloadedState,
-    middleware: getDefaultMiddleware =>
+    middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },
         // Both checks walk the whole query cache on each action, which stalls debug builds.

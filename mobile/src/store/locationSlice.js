@@ -1,7 +1,7 @@
 import { createAsyncThunk, createSlice } from '@reduxjs/toolkit';
 
 // Two decimals are about 1 km: enough for a nearby search, too coarse to identify a home.
-const roundCoordinate = degrees => Math.round(degrees * 100) / 100;
+const roundCoordinate = (degrees) => Math.round(degrees * 100) / 100;
 
 export const locateDevice = createAsyncThunk(
   'location/locateDevice',
@@ -24,7 +24,7 @@ export const locationSlice = createSlice({
   name: 'location',
   initialState: { status: 'checking', coordinates: null },
   reducers: {},
-  extraReducers: builder => {
+  extraReducers: (builder) => {
     builder
       .addCase(locateDevice.pending, (state, { meta }) => {
         if (meta.arg.shouldPrompt) {
@@ -37,10 +37,10 @@ export const locationSlice = createSlice({
           Object.assign(state, payload);
         }
       })
-      .addCase(locateDevice.rejected, state => {
+      .addCase(locateDevice.rejected, (state) => {
         state.status = state.coordinates ? 'granted' : 'unavailable';
       });
   },
 });
 
-export const selectLocation = state => state.location;
+export const selectLocation = (state) => state.location;

@@ -17,7 +17,7 @@ export const offlineCacheSlice = createSlice({
   initialState: {},
   reducers: {
     resultSaved(state, { payload: { endpointName, key, data, limit } }) {
-      const otherResults = (state[endpointName] ?? []).filter(result => result.key !== key);
+      const otherResults = (state[endpointName] ?? []).filter((result) => result.key !== key);
       state[endpointName] = [{ key, data }, ...otherResults].slice(0, limit);
     },
   },
@@ -68,7 +68,7 @@ function restoreSavedResult(store, cacheKey) {
     return;
   }
   const { endpointName, key } = describeQuery(query);
-  const result = offlineCache[endpointName]?.find(candidate => candidate.key === key);
+  const result = offlineCache[endpointName]?.find((candidate) => candidate.key === key);
   if (result) {
     store.dispatch(
       baseApi.util.upsertQueryEntries([
@@ -80,7 +80,7 @@ function restoreSavedResult(store, cacheKey) {
 
 /** Saves each new result, and serves it again when its request cannot reach the server. */
 export function createOfflineCacheMiddleware(limitsByEndpoint) {
-  return store => next => action => {
+  return (store) => (next) => (action) => {
     const previousQueries = store.getState().api.queries;
     const returnValue = next(action);
     if (store.getState().api.queries !== previousQueries) {

@@ -8,11 +8,11 @@ export const pendingLinkSlice = createSlice({
   name: 'pendingLink',
   initialState: [],
   reducers: {
-    linkReceived: (paths, { payload: path }) => [...paths.filter(other => other !== path), path],
-    linkHandled: paths => paths.slice(0, -1),
+    linkReceived: (paths, { payload: path }) => [...paths.filter((other) => other !== path), path],
+    linkHandled: (paths) => paths.slice(0, -1),
   },
 });
 
 export const { linkReceived, linkHandled } = pendingLinkSlice.actions;
 
-export const selectPendingLink = state => state.pendingLink.at(-1);
+export const selectPendingLink = (state) => state.pendingLink.at(-1);

@@ -12,4 +12,4 @@ export const preferencesSlice = createSlice({
 
 export const { themeChanged } = preferencesSlice.actions;
 
-export const selectThemePreference = state => state.preferences.theme;
+export const selectThemePreference = (state) => state.preferences.theme;

@@ -5,7 +5,7 @@ import { signedIn, signedOut } from './sessionSlice';
 /** Keeps encrypted storage and the query cache in step with the session. */
 export function createSessionMiddleware({ tokenStorage, crashReporter }) {
   const { middleware, startListening } = createListenerMiddleware({
-    onError: error => crashReporter.recordError(error),
+    onError: (error) => crashReporter.recordError(error),
   });
   startListening({
     actionCreator: signedIn,

@@ -18,6 +18,18 @@ export const sessionSlice = createSlice({
 
 export const { sessionRestored, signedIn, signedOut, currentUserLoaded } = sessionSlice.actions;
 
-export const selectIsSessionRestored = state => state.session.isRestored;
-export const selectToken = state => state.session.token;
-export const selectCurrentUser = state => state.session.user;
+export const selectToken = (state) => state.session.token;
+export const selectCurrentUser = (state) => state.session.user;
+
+export function selectSessionStatus({ session: { isRestored, token, user } }) {
+  if (!isRestored) {
+    return 'restoring';
+  }
+  if (!token) {
+    return 'signedOut';
+  }
+  if (!user) {
+    return 'loadingUser';
+  }
+  return user.isProfileComplete ? 'signedIn' : 'profileIncomplete';
+}

@@ -4,7 +4,7 @@ import { sessionRestored, signedOut } from './sessionSlice';
 /** Rehydrates the persisted state, then restores the session token. Returns the persistor. */
 export function startStore(store, { tokenStorage, crashReporter }) {
   return persistStore(store, null, async () => {
-    const token = await tokenStorage.loadToken().catch(error => {
+    const token = await tokenStorage.loadToken().catch((error) => {
       crashReporter.recordError(error);
       return null;
     });

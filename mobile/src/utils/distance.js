@@ -1,6 +1,6 @@
 const EARTH_RADIUS_MILES = 3958.8;
 
-const toRadians = degrees => (degrees * Math.PI) / 180;
+const toRadians = (degrees) => (degrees * Math.PI) / 180;
 
 /** Returns the haversine distance between two `{lat, lng}` points. */
 export function computeDistanceMiles(origin, destination) {

@@ -24,5 +24,5 @@ export function matchesSearch(text, query) {
   const normalizedText = normalizeSearchText(text);
   return normalizeSearchText(query)
     .split(' ')
-    .every(word => normalizedText.includes(word));
+    .every((word) => normalizedText.includes(word));
 }

@@ -1,5 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 
 export const clipboard = {
-  copyText: text => Clipboard.setString(text),
+  copyText: (text) => Clipboard.setString(text),
 };

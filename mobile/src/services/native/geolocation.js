@@ -6,7 +6,7 @@ import Geolocation from 'react-native-geolocation-service';
 const HAS_PROMPTED_KEY = 'hasPromptedForLocation';
 const POSITION_OPTIONS = { enableHighAccuracy: false, timeout: 10000, maximumAge: 300000 };
 
-const toPermission = isGranted => (isGranted ? 'granted' : 'denied');
+const toPermission = (isGranted) => (isGranted ? 'granted' : 'denied');
 
 async function requestPermission() {
   await AsyncStorage.setItem(HAS_PROMPTED_KEY, 'true');

@@ -5,7 +5,7 @@ export const sharing = {
   shareText: ({ message, url }) => Share.share({ message: url ? `${message}\n${url}` : message }),
 
   /** Resolves with false if no installed app can open `url`. */
-  openUrl: url =>
+  openUrl: (url) =>
     Linking.openURL(url).then(
       () => true,
       () => false,

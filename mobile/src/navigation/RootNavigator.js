@@ -1,0 +1,67 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { ErrorBoundary } from '../components';
+import { LaunchScreen } from '../features/auth/screens/LaunchScreen';
+import { profileSetupScreens, signedOutScreens } from '../features/auth/routes';
+import { useServices } from '../services/ServicesContext';
+import { SocketListener } from '../services/SocketListener';
+import { selectSessionStatus } from '../store/sessionSlice';
+import { useNavigationTheme } from '../theme';
+import { DeepLinkListener } from './DeepLinkListener';
+import { navigationRef } from './navigationRef';
+import { featureListeners, stackScreens } from './routeRegistry';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+const SCREENS_BY_SESSION_STATUS = {
+  signedOut: signedOutScreens,
+  profileIncomplete: profileSetupScreens,
+  signedIn: [{ name: 'Tabs', component: TabNavigator }, ...stackScreens],
+};
+
+function SessionNavigator({ sessionStatus }) {
+  const navigationTheme = useNavigationTheme();
+  const [routeNames, setRouteNames] = useState([]);
+  const updateRouteNames = () => setRouteNames(navigationRef.getRootState().routeNames);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      onReady={updateRouteNames}
+      onStateChange={updateRouteNames}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Group navigationKey={sessionStatus}>
+          {SCREENS_BY_SESSION_STATUS[sessionStatus].map(({ name, component, options }) => (
+            <Stack.Screen key={name} name={name} component={component} options={options} />
+          ))}
+        </Stack.Group>
+      </Stack.Navigator>
+      <DeepLinkListener routeNames={routeNames} />
+      {sessionStatus === 'signedIn' && (
+        <>
+          <SocketListener />
+          {featureListeners.map((Listener, index) => (
+            <Listener key={index} />
+          ))}
+        </>
+      )}
+    </NavigationContainer>
+  );
+}
+
+export function RootNavigator() {
+  const { crashReporter } = useServices();
+  const sessionStatus = useSelector(selectSessionStatus);
+  const isLaunching = sessionStatus === 'restoring' || sessionStatus === 'loadingUser';
+
+  return (
+    <ErrorBoundary onError={(error) => crashReporter.recordError(error)}>
+      {isLaunching ? <LaunchScreen /> : <SessionNavigator sessionStatus={sessionStatus} />}
+    </ErrorBoundary>
+  );
+}
