@@ -23,13 +23,15 @@ const { values: options } = parseArgs({
 const databaseUrl = options.empty ? deriveDatabaseUrl('empty') : DATABASE_URL;
 const apiUrl = `http://127.0.0.1:${API_PORT}`;
 
+// A phone on the same network needs the API on every interface.
+const apiHost = options['no-phone'] ? '127.0.0.1' : '0.0.0.0';
+
 const api = {
   name: 'api',
   port: API_PORT,
   portVariable: 'API_PORT',
   address: `${apiUrl} (mailbox: ${apiUrl}/dev/mailbox)`,
-  // A phone on the same network needs the API on every interface.
-  command: `.venv/bin/python -m dev serve --port ${API_PORT} --host ${options['no-phone'] ? '127.0.0.1' : '0.0.0.0'}`,
+  command: `.venv/bin/python -m dev serve --port ${API_PORT} --host ${apiHost}`,
   cwd: SERVER_DIRECTORY,
   env: { DATABASE_URL: databaseUrl },
 };

@@ -13,7 +13,7 @@ export const DATABASE_URL = process.env.DATABASE_URL ?? 'postgresql://localhost/
 
 export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}/dev/preview/`;
 /** Runs in MOBILE_DIRECTORY. */
-export const PREVIEW_COMMAND = `npx react-native start --no-interactive --config dev/preview/metro.config.js --port ${PREVIEW_PORT}`;
+export const PREVIEW_COMMAND = `npx react-native start --no-interactive --config dev/preview/metro.config.js --host 127.0.0.1 --port ${PREVIEW_PORT}`;
 
 /** Returns DATABASE_URL with `_${suffix}` appended to the database name. */
 export function deriveDatabaseUrl(suffix) {
