@@ -4,7 +4,7 @@ import path from 'node:path';
 export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 export const MOBILE_DIRECTORY = path.join(ROOT_DIRECTORY, 'mobile');
 export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
-export const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
+const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
 
 export const API_PORT = Number(process.env.API_PORT ?? 8000);
 export const METRO_PORT = Number(process.env.METRO_PORT ?? 8081);
