@@ -1,0 +1,14 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+export function Touchable({ label, role = 'button', style, ...props }) {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.65 } });
