@@ -21,7 +21,7 @@ def count_gold_entries(pool_sizes: Sequence[int], count_per_pool: int) -> int:
 
 
 def rank_qualifiers(pools: Sequence[Sequence[Standing]], seeded_ids: Sequence[UUID]) -> list[Qualifier]:
-    """Order the entries by pool rank, then win, set and point percentage, then their order in `seeded_ids`."""
+    """Order the entries by pool rank, then win, set and point percentage, then as in `seeded_ids`."""
     seed_by_id = {entry_id: seed for seed, entry_id in enumerate(seeded_ids)}
     rows = [
         (Qualifier(standing.entry_id, pool_index, pool_rank), standing)
