@@ -1,9 +1,9 @@
-import { Image } from 'expo-image';
 import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { coverEquipmentColors, getCoverPalette, useTheme } from '../../theme';
+import { Photo } from '../display/Photo';
 import { BallShape } from './BallMark';
 import { BACKDROPS_BY_SURFACE } from './coverBackdrops';
 
@@ -72,14 +72,7 @@ export function SurfaceCover({ surface, id, photoUrl, size, style }) {
   return (
     <View aria-hidden style={[styles.frame, thumbnailStyle, style]}>
       <CourtScene surface={surface ?? 'sand'} id={id} />
-      {photoUrl ? (
-        <Image
-          source={{ uri: photoUrl }}
-          recyclingKey={photoUrl}
-          transition={150}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
+      {photoUrl ? <Photo url={photoUrl} /> : null}
     </View>
   );
 }

@@ -1,7 +1,7 @@
-import { Image } from 'expo-image';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getAvatarColor, makeStyles, useTheme } from '../../theme';
+import { Photo } from './Photo';
 import { Text } from './Text';
 
 const INITIALS_SIZE_RATIO = 0.38;
@@ -34,9 +34,7 @@ export function Avatar({ name = '', photoUrl, size = 40, highlighted = false, sh
       >
         {getInitials(name)}
       </Text>
-      {photoUrl ? (
-        <Image source={{ uri: photoUrl }} recyclingKey={photoUrl} style={StyleSheet.absoluteFill} />
-      ) : null}
+      {photoUrl ? <Photo url={photoUrl} /> : null}
     </View>
   );
 }
