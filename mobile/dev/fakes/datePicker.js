@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, Stack, TextField } from '../../src/components';
+import { TextField } from '../../src/components';
 import { moment } from '../../src/utils/dates';
 
 const FIELDS_BY_MODE = {
@@ -7,25 +7,19 @@ const FIELDS_BY_MODE = {
   time: { label: 'Time value', format: 'HH:mm' },
 };
 
-function Picker({ mode, value, onConfirm, onCancel }) {
+function Picker({ mode, value, onChange }) {
   const { label, format } = FIELDS_BY_MODE[mode];
   const [text, setText] = useState(moment(value).format(format));
 
-  function handleDone() {
-    const date = moment(text, format, true);
+  function handleChangeText(newText) {
+    setText(newText);
+    const date = moment(newText, format, true);
     if (date.isValid()) {
-      onConfirm(date.toDate());
-    } else {
-      onCancel();
+      onChange(date.toDate());
     }
   }
 
-  return (
-    <Stack gap="sm">
-      <TextField label={label} hint={format} value={text} onChangeText={setText} />
-      <Button label="Done" variant="secondary" onPress={handleDone} />
-    </Stack>
-  );
+  return <TextField label={label} hint={format} value={text} onChangeText={handleChangeText} />;
 }
 
-export const fakeDatePicker = { Picker };
+export const fakeDatePicker = { Picker, isInline: true };

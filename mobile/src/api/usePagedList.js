@@ -31,13 +31,29 @@ const pagedApi = baseApi.injectEndpoints({
 
 /**
  * Reads a generated endpoint that takes `cursor` and returns `{items, nextCursor}`.
- * Returns the infinite query result, with the rows of all loaded pages in `items`.
+ * `items` holds the rows of all loaded pages, and `data` the body of the first page.
  */
 export function usePagedList(endpoint, args = {}, options = {}) {
   const query = pagedApi.useListPagesInfiniteQuery({ endpointName: endpoint.name, args }, options);
   const pages = query.currentData?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
-  return { ...query, items };
+
+  return {
+    items,
+    data: pages?.[0],
+    error: query.error,
+    isError: query.isError,
+    isLoading: !pages && query.isFetching,
+    isFetching: query.isFetching,
+    isLoadingMore: query.isFetchingNextPage,
+    hasMore: query.hasNextPage,
+    refetch: query.refetch,
+    loadMore() {
+      if (query.hasNextPage && !query.isFetching) {
+        query.fetchNextPage();
+      }
+    },
+  };
 }
 
 /** Returns an action that applies `updatePages` to a draft of the list's cached pages. */

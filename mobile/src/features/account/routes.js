@@ -1,3 +1,5 @@
+import { ProfileScreen } from './screens/ProfileScreen';
+
 export default {
-  screens: [],
+  tabs: { Profile: ProfileScreen },
 };

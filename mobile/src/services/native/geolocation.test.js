@@ -38,7 +38,7 @@ it.each([
 });
 
 it('resolves with the position', async () => {
-  Geolocation.getCurrentPosition.mockImplementation(onSuccess =>
+  Geolocation.getCurrentPosition.mockImplementation((onSuccess) =>
     onSuccess({ coords: { latitude: 35.7, longitude: -78.6 } }),
   );
   expect(await geolocation.getPosition()).toEqual({ lat: 35.7, lng: -78.6 });

@@ -9,7 +9,9 @@ it('shares the link inside the message', async () => {
 
 it('resolves when the user dismisses the share sheet', async () => {
   jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction' });
-  await expect(sharing.shareText({ message: 'Hi' })).resolves.toEqual({ action: 'dismissedAction' });
+  await expect(sharing.shareText({ message: 'Hi' })).resolves.toEqual({
+    action: 'dismissedAction',
+  });
 });
 
 it('resolves with true when a URL opens', async () => {

@@ -5,7 +5,7 @@ import { tokenStorage } from './tokenStorage';
 jest.mock('react-native-encrypted-storage', () => {
   const items = new Map();
   return {
-    getItem: async key => items.get(key),
+    getItem: async (key) => items.get(key),
     setItem: jest.fn(async (key, value) => items.set(key, value)),
     async removeItem(key) {
       if (!items.delete(key)) {

@@ -1,0 +1,6 @@
+import { useCurrentUserRefresh } from '../hooks/useCurrentUserRefresh';
+
+export function CurrentUserListener() {
+  useCurrentUserRefresh();
+  return null;
+}
