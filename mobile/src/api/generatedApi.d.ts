@@ -1,0 +1,142 @@
+export declare const addTagTypes: readonly ["notifications", "notificationToggles", "me"];
+declare const injectedRtkApi: import("@reduxjs/toolkit/query").Api<typeof import("./baseQuery").baseQuery, import("@reduxjs/toolkit/query").UpdateDefinitions<{}, "notifications" | "notificationToggles" | "me", never> & import("@reduxjs/toolkit/query").EndpointDefinitions, "api", "notifications" | "notificationToggles" | "me", import("@reduxjs/toolkit/query/react").ReactApiModules>;
+export { injectedRtkApi as api };
+export type SendSignInEmailApiResponse = unknown;
+export type SendSignInEmailApiArg = {
+    signInEmailRequest: SignInEmailRequest;
+};
+export type SignInWithCodeApiResponse = SessionResponse;
+export type SignInWithCodeApiArg = {
+    codeSignIn: CodeSignIn;
+};
+export type SignInWithLinkApiResponse = SessionResponse;
+export type SignInWithLinkApiArg = {
+    linkSignIn: LinkSignIn;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type ListNotificationsApiResponse = 
+/** status 200 Successful Response */ PageNotificationResponse;
+export type ListNotificationsApiArg = {
+    cursor?: string | null;
+    limit?: number;
+};
+export type CountUnreadNotificationsApiResponse = 
+/** status 200 Successful Response */ UnreadCountResponse;
+export type CountUnreadNotificationsApiArg = void;
+export type MarkNotificationsReadApiResponse = unknown;
+export type MarkNotificationsReadApiArg = {
+    notificationReadRequest: NotificationReadRequest;
+};
+export type ListNotificationTogglesApiResponse = 
+/** status 200 Successful Response */ NotificationToggle[];
+export type ListNotificationTogglesApiArg = void;
+export type UpdateNotificationToggleApiResponse = unknown;
+export type UpdateNotificationToggleApiArg = {
+    notificationToggle: NotificationToggle;
+};
+export type RegisterDeviceTokenApiResponse = unknown;
+export type RegisterDeviceTokenApiArg = {
+    deviceTokenCreate: DeviceTokenCreate;
+};
+export type GetCurrentUserApiResponse = CurrentUserResponse;
+export type GetCurrentUserApiArg = void;
+export type UpdateProfileApiResponse = CurrentUserResponse;
+export type UpdateProfileApiArg = {
+    profileUpdate: ProfileUpdate;
+};
+export type RequestRoleApiResponse = unknown;
+export type RequestRoleApiArg = {
+    roleRequestCreate: RoleRequestCreate;
+};
+export type SearchCitiesApiResponse = CityResponse[];
+export type SearchCitiesApiArg = {
+    query?: string;
+};
+export type ErrorBody = {
+    code: string;
+    message: string;
+    details: {
+        [key: string]: any;
+    };
+};
+export type SignInEmailRequest = {
+    email: string;
+};
+export type CityResponse = {
+    id: number;
+    name: string;
+    state: string;
+    lat: number;
+    lng: number;
+    timeZone: string;
+};
+export type Role = 'player' | 'organizer' | 'coach' | 'admin';
+export type RoleRequestStatus = 'pending' | 'approved' | 'rejected';
+export type RoleRequestResponse = {
+    role: Role;
+    status: RoleRequestStatus;
+    decisionReason: string | null;
+};
+export type CurrentUserResponse = {
+    id: string;
+    displayName: string;
+    username: string | null;
+    photoUrl: string | null;
+    email: string | null;
+    homeCity: CityResponse | null;
+    roles: Role[];
+    isProfileComplete: boolean;
+    roleRequests?: RoleRequestResponse[];
+};
+export type SessionResponse = {
+    token: string;
+    user: CurrentUserResponse;
+};
+export type CodeSignIn = {
+    email: string;
+    code: string;
+};
+export type LinkSignIn = {
+    token: string;
+};
+export type NotificationCategory = 'match_schedule' | 'booking_confirmation' | 'tournament_update' | 'court_availability' | 'message' | 'team' | 'account';
+export type NotificationResponse = {
+    id: number;
+    category: NotificationCategory;
+    title: string;
+    body: string;
+    link: string;
+    createdAt: string;
+    readAt: string | null;
+};
+export type PageNotificationResponse = {
+    items: NotificationResponse[];
+    nextCursor: string | null;
+};
+export type UnreadCountResponse = {
+    unreadCount: number;
+};
+export type NotificationReadRequest = {
+    /** Null marks every notification as read. */
+    notificationId?: number | null;
+};
+export type NotificationToggle = {
+    category: NotificationCategory;
+    isEnabled: boolean;
+};
+export type DevicePlatform = 'ios' | 'android';
+export type DeviceTokenCreate = {
+    token: string;
+    platform: DevicePlatform;
+};
+export type ProfileUpdate = {
+    displayName: string;
+    username: string;
+    homeCityId: number;
+};
+export type RoleRequestCreate = {
+    role: 'organizer' | 'coach';
+    note?: string;
+};
+export declare const useSendSignInEmailMutation: any, useSignInWithCodeMutation: any, useSignInWithLinkMutation: any, useSignOutMutation: any, useListNotificationsQuery: any, useCountUnreadNotificationsQuery: any, useMarkNotificationsReadMutation: any, useListNotificationTogglesQuery: any, useUpdateNotificationToggleMutation: any, useRegisterDeviceTokenMutation: any, useGetCurrentUserQuery: any, useUpdateProfileMutation: any, useRequestRoleMutation: any, useSearchCitiesQuery: any;

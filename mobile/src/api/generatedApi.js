@@ -1,0 +1,104 @@
+import { baseApi as api } from './baseApi';
+export const addTagTypes = ['notifications', 'notificationToggles', 'me'];
+const injectedRtkApi = api
+    .enhanceEndpoints({
+    addTagTypes,
+})
+    .injectEndpoints({
+    endpoints: (build) => ({
+        sendSignInEmail: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/auth/emails`,
+                method: 'POST',
+                body: queryArg.signInEmailRequest,
+            }),
+            invalidatesTags: [],
+        }),
+        signInWithCode: build.mutation({
+            query: (queryArg) => ({ url: `/api/auth/code`, method: 'POST', body: queryArg.codeSignIn }),
+            invalidatesTags: [],
+        }),
+        signInWithLink: build.mutation({
+            query: (queryArg) => ({ url: `/api/auth/link`, method: 'POST', body: queryArg.linkSignIn }),
+            invalidatesTags: [],
+        }),
+        signOut: build.mutation({
+            query: () => ({ url: `/api/auth/session`, method: 'DELETE' }),
+            invalidatesTags: [],
+        }),
+        listNotifications: build.query({
+            query: (queryArg) => ({
+                url: `/api/notifications`,
+                params: {
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ['notifications'],
+        }),
+        countUnreadNotifications: build.query({
+            query: () => ({ url: `/api/notifications/unread-count` }),
+            providesTags: ['notifications'],
+        }),
+        markNotificationsRead: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/notifications/read`,
+                method: 'POST',
+                body: queryArg.notificationReadRequest,
+            }),
+            invalidatesTags: ['notifications'],
+        }),
+        listNotificationToggles: build.query({
+            query: () => ({ url: `/api/notifications/toggles` }),
+            providesTags: ['notificationToggles'],
+        }),
+        updateNotificationToggle: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/notifications/toggles`,
+                method: 'PUT',
+                body: queryArg.notificationToggle,
+            }),
+            invalidatesTags: ['notificationToggles'],
+        }),
+        registerDeviceToken: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/notifications/device-token`,
+                method: 'PUT',
+                body: queryArg.deviceTokenCreate,
+            }),
+            invalidatesTags: [],
+        }),
+        getCurrentUser: build.query({
+            query: () => ({ url: `/api/me` }),
+            providesTags: ['me'],
+        }),
+        updateProfile: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/me/profile`,
+                method: 'PUT',
+                body: queryArg.profileUpdate,
+            }),
+            invalidatesTags: ['me'],
+        }),
+        requestRole: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/me/role-requests`,
+                method: 'POST',
+                body: queryArg.roleRequestCreate,
+            }),
+            invalidatesTags: ['me'],
+        }),
+        searchCities: build.query({
+            query: (queryArg) => ({
+                url: `/api/cities`,
+                params: {
+                    query: queryArg.query,
+                },
+            }),
+            providesTags: [],
+        }),
+    }),
+    overrideExisting: false,
+});
+export { injectedRtkApi as api };
+export const { useSendSignInEmailMutation, useSignInWithCodeMutation, useSignInWithLinkMutation, useSignOutMutation, useListNotificationsQuery, useCountUnreadNotificationsQuery, useMarkNotificationsReadMutation, useListNotificationTogglesQuery, useUpdateNotificationToggleMutation, useRegisterDeviceTokenMutation, useGetCurrentUserQuery, useUpdateProfileMutation, useRequestRoleMutation, useSearchCitiesQuery, } = injectedRtkApi;

@@ -1,0 +1,28 @@
+from typing import Annotated
+
+from pydantic import AfterValidator, EmailStr, Field
+
+from cutshot.core.schemas import ApiModel
+from cutshot.users.schemas import CurrentUserResponse
+from cutshot.users.service import normalize_email
+
+
+def remove_non_digits(value: str) -> str:
+    return "".join(filter(str.isdecimal, value))
+
+
+class SignInEmailRequest(ApiModel):
+    email: Annotated[EmailStr, AfterValidator(normalize_email)]
+
+
+class CodeSignIn(SignInEmailRequest):
+    code: Annotated[str, Field(max_length=20), AfterValidator(remove_non_digits)]
+
+
+class LinkSignIn(ApiModel):
+    token: str = Field(max_length=200)
+
+
+class SessionResponse(ApiModel):
+    token: str
+    user: CurrentUserResponse

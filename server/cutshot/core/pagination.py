@@ -1,0 +1,84 @@
+"""Keyset pagination. A cursor encodes the sort key values of a page's last row."""
+
+from base64 import urlsafe_b64decode, urlsafe_b64encode
+from collections.abc import Sequence
+from dataclasses import dataclass
+from functools import cache
+from types import GenericAlias
+from typing import Annotated, Any, Generic, TypeVar
+
+from fastapi import Depends, Query
+from pydantic import TypeAdapter
+from pydantic_core import to_json
+from sqlalchemy import ColumnElement, Row, Select, literal, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import QueryableAttribute
+
+from cutshot.core.errors import InvalidInputError
+from cutshot.core.schemas import ApiModel
+
+ItemT = TypeVar("ItemT")
+SortKey = ColumnElement[Any] | QueryableAttribute[Any]
+
+
+class Page(ApiModel, Generic[ItemT]):
+    items: list[ItemT]
+    next_cursor: str | None
+
+
+@dataclass(frozen=True)
+class PageRequest:
+    cursor: str | None = None
+    limit: int = 20
+
+
+async def parse_page_request(
+    cursor: Annotated[str | None, Query(max_length=1000)] = None,
+    limit: Annotated[int, Query(ge=1, le=100)] = 20,
+) -> PageRequest:
+    return PageRequest(cursor, limit)
+
+
+PageRequestDep = Annotated[PageRequest, Depends(parse_page_request)]
+
+
+@cache
+def get_cursor_adapter(value_types: tuple[type, ...]) -> TypeAdapter[tuple[Any, ...]]:
+    return TypeAdapter(GenericAlias(tuple, value_types))
+
+
+def encode_cursor(values: Sequence[Any]) -> str:
+    return urlsafe_b64encode(to_json(values)).decode()
+
+
+def decode_cursor(cursor: str, value_types: tuple[type, ...]) -> tuple[Any, ...]:
+    try:
+        return get_cursor_adapter(value_types).validate_json(urlsafe_b64decode(cursor))
+    except ValueError as error:
+        raise InvalidInputError("cursor is not a next_cursor value of this list") from error
+
+
+async def fetch_page(
+    session: AsyncSession,
+    statement: Select[*tuple[Any, ...]],
+    sort_keys: Sequence[SortKey],
+    page: PageRequest,
+    *,
+    descending: bool = False,
+) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
+    """Return the page's rows and the next cursor. `sort_keys` must be non-null and unique together."""
+    if page.cursor:
+        values = decode_cursor(page.cursor, tuple(key.type.python_type for key in sort_keys))
+        boundary = tuple_(*(literal(value, key.type) for value, key in zip(values, sort_keys, strict=True)))
+        statement = statement.where(
+            tuple_(*sort_keys) < boundary if descending else tuple_(*sort_keys) > boundary
+        )
+    statement = (
+        statement.add_columns(*(key.label(f"sort_key_{index}") for index, key in enumerate(sort_keys)))
+        .order_by(*(key.desc() if descending else key.asc() for key in sort_keys))
+        .limit(page.limit + 1)
+    )
+    rows = (await session.execute(statement)).all()
+    if len(rows) <= page.limit:
+        return rows, None
+    return rows[: page.limit], encode_cursor(rows[page.limit - 1][-len(sort_keys) :])

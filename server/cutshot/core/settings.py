@@ -1,0 +1,31 @@
+"""Configuration, read from environment variables of the same names."""
+
+from pathlib import Path
+from typing import Literal
+
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class DatabaseSettings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: str
+    database_pool_size: int = 10
+
+
+class Settings(DatabaseSettings):
+    session_secret: SecretStr = Field(min_length=32)
+    public_url: str = Field(pattern=r"^https?://[^/]+$")
+    contact_email: str
+    redis_url: str | None = None
+    upload_directory: Path = Path("uploads")
+    # Players at one venue share the public address of its Wi-Fi network.
+    sign_in_emails_per_client: int = 60
+
+    mail_sender: str
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None

@@ -1,0 +1,97 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from cutshot.core.database import Base, PydanticJson, UuidPrimaryKey
+from cutshot.core.enums import Division, PaymentMode, Surface
+from cutshot.rules.formats import DrawOptions, EventFormat, Recurrence
+
+
+class EventType(StrEnum):
+    PICKUP = "pickup"
+    TOURNAMENT = "tournament"
+    LEAGUE = "league"
+
+
+class EventStatus(StrEnum):
+    DRAFT = "draft"
+    OPEN = "open"
+    FULL = "full"
+    IN_PROGRESS = "in_progress"
+    COMPLETED = "completed"
+    CANCELLED = "cancelled"
+
+
+class EventCategory(StrEnum):
+    MEN = "men"
+    WOMEN = "women"
+    COED = "coed"
+    ANY = "any"
+
+
+class SkillLevel(StrEnum):
+    BEGINNER = "beginner"
+    INTERMEDIATE = "intermediate"
+    ADVANCED = "advanced"
+
+
+class Event(Base):
+    __tablename__ = "events"
+    __table_args__ = (Index(None, "organizer_id", "start_at"),)
+
+    id: Mapped[UuidPrimaryKey]
+    organizer_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    type: Mapped[EventType]
+    status: Mapped[EventStatus]
+    # Rises with each change to anything shown in the event; drives ETags and the read cache.
+    version: Mapped[int] = mapped_column(default=1)
+    name: Mapped[str]
+    description: Mapped[str] = mapped_column(default="")
+    division: Mapped[Division]
+    skill_level: Mapped[SkillLevel]
+    category: Mapped[EventCategory]
+    surface: Mapped[Surface]
+
+    court_id: Mapped[UUID | None] = mapped_column(ForeignKey("courts.id"), index=True)
+    venue_text: Mapped[str]
+    city: Mapped[str]
+    lat: Mapped[float]
+    lng: Mapped[float]
+    time_zone: Mapped[str]
+    court_count: Mapped[int]
+    start_at: Mapped[datetime]
+    recurrence: Mapped[Recurrence | None] = mapped_column(PydanticJson(Recurrence))
+
+    # Null for a pickup game.
+    format: Mapped[EventFormat | None]
+    draw_options: Mapped[DrawOptions] = mapped_column(PydanticJson(DrawOptions))
+    draw_published_at: Mapped[datetime | None]
+
+    team_size: Mapped[int]
+    capacity: Mapped[int]
+    # Confirmed registrations plus unexpired holds and offers.
+    reserved_count: Mapped[int] = mapped_column(default=0)
+    waitlist_count: Mapped[int] = mapped_column(default=0)
+    fee_cents: Mapped[int]
+    payment_mode: Mapped[PaymentMode]
+    # Registrations made before this change of date or venue may cancel with a full refund.
+    rescheduled_at: Mapped[datetime | None]
+
+    # The deadline at which the event completes by itself.
+    completes_at: Mapped[datetime | None] = mapped_column(index=True)
+    completed_at: Mapped[datetime | None]
+    created_at: Mapped[datetime]
+
+    @property
+    def registers_teams(self) -> bool:
+        return self.type != EventType.PICKUP and self.team_size > 1
+
+
+class EventFollow(Base):
+    __tablename__ = "event_follows"
+
+    event_id: Mapped[UUID] = mapped_column(ForeignKey("events.id", ondelete="CASCADE"), primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True, index=True)

@@ -1,0 +1,57 @@
+"""Event lookup, locking and versioning, shared by every feature that writes to an event."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+
+from cutshot.context import Context
+from cutshot.core.errors import ForbiddenError, NotFoundError
+from cutshot.core.realtime import get_room_name
+from cutshot.events.models import Event, EventFollow, EventStatus
+from cutshot.users.models import User
+
+
+class NotOrganizerError(ForbiddenError):
+    code = "not_organizer"
+
+
+async def get_event_or_raise(context: Context, event_id: UUID, viewer: User) -> Event:
+    event = await context.session.get(Event, event_id)
+    if event is None or (event.status == EventStatus.DRAFT and event.organizer_id != viewer.id):
+        raise NotFoundError(f"event_id={event_id} does not exist")
+    return event
+
+
+async def lock_event(context: Context, event_id: UUID) -> Event:
+    """Lock the event row, so that concurrent writes to its registrations and matches run in turn."""
+    event = await context.session.scalar(
+        select(Event)
+        .where(Event.id == event_id)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    if event is None:
+        raise NotFoundError(f"event_id={event_id} does not exist")
+    return event
+
+
+def require_organizer(event: Event, user: User) -> None:
+    if event.organizer_id != user.id:
+        raise NotOrganizerError(f"user_id={user.id} does not organize event_id={event.id}")
+
+
+async def lock_organized_event(context: Context, event_id: UUID, organizer: User) -> Event:
+    event = await lock_event(context, event_id)
+    require_organizer(event, organizer)
+    return event
+
+
+def mark_event_changed(context: Context, event: Event) -> None:
+    """Raise the version of a locked event and make its viewers refetch it."""
+    event.version += 1
+    tags = ["events", "registrations", "matches"]
+    context.emit_event("data:stale", {"tags": tags}, get_room_name("event", event.id))
+
+
+async def list_follower_ids(context: Context, event_id: UUID) -> list[UUID]:
+    return list(await context.session.scalars(select(EventFollow.user_id).filter_by(event_id=event_id)))

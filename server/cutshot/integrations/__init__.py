@@ -1,0 +1,17 @@
+from dataclasses import dataclass
+
+import socketio
+
+from cutshot.core.clock import Clock
+from cutshot.integrations.mail import Mailer
+from cutshot.integrations.push import PushService
+
+
+@dataclass(frozen=True, kw_only=True)
+class Integrations:
+    """The outside services that an entry point builds and hands to `create_app`."""
+
+    clock: Clock
+    mailer: Mailer
+    push_service: PushService
+    socket_server: socketio.AsyncServer

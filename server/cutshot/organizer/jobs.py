@@ -1,0 +1,3 @@
+from cutshot.context import Job
+
+JOBS: list[Job] = []

@@ -1,0 +1,5 @@
+from fastapi import APIRouter
+
+from cutshot.registrations import models  # noqa: F401
+
+router = APIRouter()

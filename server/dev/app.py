@@ -1,0 +1,17 @@
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from cutshot.app import create_app
+from cutshot.core.settings import Settings
+from dev.environment import DevIntegrations
+from dev.router import router
+
+
+def create_dev_app(settings: Settings, integrations: DevIntegrations) -> FastAPI:
+    app = create_app(settings, integrations)
+    app.include_router(router)
+    # The browser preview is served from another port.
+    app.add_middleware(
+        CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"], expose_headers=["*"]
+    )
+    return app

@@ -1,0 +1,48 @@
+"""Settings and stand-in integrations of the dev server and the tests."""
+
+import os
+from dataclasses import dataclass
+
+from pydantic import SecretStr
+
+from cutshot.core.realtime import create_socket_server
+from cutshot.core.settings import Settings
+from cutshot.integrations import Integrations
+from dev.fakes.clock import AdjustableClock
+from dev.fakes.mail import InMemoryMailer
+from dev.fakes.push import RecordingPushService
+
+DEFAULT_DATABASE_URL = "postgresql://localhost/cutshot_dev"
+
+
+@dataclass(frozen=True, kw_only=True)
+class DevIntegrations(Integrations):
+    clock: AdjustableClock
+    mailer: InMemoryMailer
+    push_service: RecordingPushService
+
+
+def get_database_url() -> str:
+    return os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
+
+
+def create_dev_settings(database_url: str, port: int = 8000) -> Settings:
+    return Settings(
+        database_url=database_url,
+        session_secret=SecretStr("development-only-session-secret-0000"),
+        public_url=os.environ.get("PUBLIC_URL") or f"http://localhost:{port}",
+        contact_email="support@cutshot.example",
+        mail_sender="Cutshot <hello@cutshot.example>",
+        smtp_host="127.0.0.1",
+        sign_in_emails_per_client=10_000,
+    )
+
+
+def create_dev_integrations(settings: Settings) -> DevIntegrations:
+    socket_server = create_socket_server(settings.redis_url)
+    return DevIntegrations(
+        clock=AdjustableClock(),
+        mailer=InMemoryMailer(),
+        push_service=RecordingPushService(socket_server),
+        socket_server=socket_server,
+    )

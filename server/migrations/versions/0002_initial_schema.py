@@ -1,0 +1,581 @@
+"""Initial schema."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "courts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "surface",
+            sa.Enum("sand", "indoor", "grass", name="surface", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_courts")),
+    )
+    op.create_table(
+        "sign_in_challenges",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("client_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("link_token_hash", sa.Text(), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("is_redeemed", sa.Boolean(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_challenges")),
+        sa.UniqueConstraint("link_token_hash", name=op.f("uq_sign_in_challenges_link_token_hash")),
+    )
+    op.create_index(
+        op.f("ix_sign_in_challenges_client_hash"), "sign_in_challenges", ["client_hash"], unique=False
+    )
+    op.create_index(op.f("ix_sign_in_challenges_email"), "sign_in_challenges", ["email"], unique=False)
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("username", sa.Text(), nullable=True),
+        sa.Column("home_city_id", sa.Integer(), nullable=True),
+        sa.Column("photo_url", sa.Text(), nullable=True),
+        sa.Column("roles", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+        sa.UniqueConstraint("username", name=op.f("uq_users_username")),
+    )
+    op.create_table(
+        "events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("organizer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("pickup", "tournament", "league", name="eventtype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "open",
+                "full",
+                "in_progress",
+                "completed",
+                "cancelled",
+                name="eventstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "division",
+            sa.Enum(
+                "Open", "AA", "A", "BB", "B", "C", "Novice", name="division", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "skill_level",
+            sa.Enum("beginner", "intermediate", "advanced", name="skilllevel", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "category",
+            sa.Enum("men", "women", "coed", "any", name="eventcategory", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "surface",
+            sa.Enum("sand", "indoor", "grass", name="surface", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("court_id", sa.Uuid(), nullable=True),
+        sa.Column("venue_text", sa.Text(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("court_count", sa.Integer(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("recurrence", postgresql.JSONB(), nullable=True),
+        sa.Column(
+            "format",
+            sa.Enum(
+                "single_elimination",
+                "double_elimination",
+                "pool_play",
+                "round_robin",
+                name="eventformat",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("draw_options", postgresql.JSONB(), nullable=False),
+        sa.Column("draw_published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("team_size", sa.Integer(), nullable=False),
+        sa.Column("capacity", sa.Integer(), nullable=False),
+        sa.Column("reserved_count", sa.Integer(), nullable=False),
+        sa.Column("waitlist_count", sa.Integer(), nullable=False),
+        sa.Column("fee_cents", sa.Integer(), nullable=False),
+        sa.Column(
+            "payment_mode",
+            sa.Enum("in_app", "in_person", name="paymentmode", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("rescheduled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("completes_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["court_id"], ["courts.id"], name=op.f("fk_events_court_id")),
+        sa.ForeignKeyConstraint(["organizer_id"], ["users.id"], name=op.f("fk_events_organizer_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+    )
+    op.create_index(op.f("ix_events_completes_at"), "events", ["completes_at"], unique=False)
+    op.create_index(op.f("ix_events_court_id"), "events", ["court_id"], unique=False)
+    op.create_index(
+        op.f("ix_events_organizer_id_start_at"), "events", ["organizer_id", "start_at"], unique=False
+    )
+    op.create_table(
+        "muted_categories",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "match_schedule",
+                "booking_confirmation",
+                "tournament_update",
+                "court_availability",
+                "message",
+                "team",
+                "account",
+                name="notificationcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_muted_categories_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "category", name=op.f("pk_muted_categories")),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "match_schedule",
+                "booking_confirmation",
+                "tournament_update",
+                "court_availability",
+                "message",
+                "team",
+                "account",
+                name="notificationcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("link", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("email_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_actor_id"),
+        "notifications",
+        ["actor_id"],
+        unique=False,
+        postgresql_where=sa.text("actor_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_email_due_at"),
+        "notifications",
+        ["email_due_at"],
+        unique=False,
+        postgresql_where=sa.text("email_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(op.f("ix_notifications_user_id_id"), "notifications", ["user_id", "id"], unique=False)
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("event", "court", "coaching", name="paymentkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("purchase_id", sa.Uuid(), nullable=False),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "succeeded",
+                "failed",
+                "refunded",
+                name="paymentstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("processor_ref", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_payments_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+    )
+    op.create_index(op.f("ix_payments_purchase_id"), "payments", ["purchase_id"], unique=False)
+    op.create_index(op.f("ix_payments_user_id"), "payments", ["user_id"], unique=False)
+    op.create_table(
+        "rating_history",
+        sa.Column(
+            "division",
+            sa.Enum(
+                "Open", "AA", "A", "BB", "B", "C", "Novice", name="division", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("sequence", sa.BigInteger(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column("rating_before", sa.Integer(), nullable=False),
+        sa.Column("rating_after", sa.Integer(), nullable=False),
+        sa.Column("match_count_before", sa.Integer(), nullable=False),
+        sa.Column("played_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_rating_history_user_id")),
+        sa.PrimaryKeyConstraint("division", "sequence", "user_id", name=op.f("pk_rating_history")),
+    )
+    op.create_index(op.f("ix_rating_history_match_id"), "rating_history", ["match_id"], unique=False)
+    op.create_index(
+        op.f("ix_rating_history_user_id_division_sequence"),
+        "rating_history",
+        ["user_id", "division", "sequence"],
+        unique=False,
+    )
+    op.create_table(
+        "ratings",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "division",
+            sa.Enum(
+                "Open", "AA", "A", "BB", "B", "C", "Novice", name="division", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("value", sa.Integer(), nullable=False),
+        sa.Column("match_count", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_ratings_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "division", name=op.f("pk_ratings")),
+    )
+    op.create_index(
+        "ix_ratings_leaderboard",
+        "ratings",
+        ["division", "value", "user_id"],
+        unique=False,
+        postgresql_where=sa.text("match_count >= 5"),
+    )
+    op.create_table(
+        "role_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("player", "organizer", "coach", "admin", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "approved", "rejected", name="rolerequeststatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("decision_reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_role_requests_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_role_requests")),
+    )
+    op.create_index(
+        op.f("ix_role_requests_created_at_id"),
+        "role_requests",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(op.f("ix_role_requests_user_id_role"), "role_requests", ["user_id", "role"], unique=True)
+    op.create_table(
+        "teams",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("share_code", sa.Text(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("disbanded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_teams_created_by")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_teams")),
+        sa.UniqueConstraint("share_code", name=op.f("uq_teams_share_code")),
+    )
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(op.f("ix_user_sessions_expires_at"), "user_sessions", ["expires_at"], unique=False)
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "device_tokens",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="deviceplatform", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["user_sessions.id"], name=op.f("fk_device_tokens_session_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_device_tokens_user_id")),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_device_tokens")),
+    )
+    op.create_index(op.f("ix_device_tokens_session_id"), "device_tokens", ["session_id"], unique=False)
+    op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
+    op.create_table(
+        "event_follows",
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_event_follows_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_event_follows_user_id")),
+        sa.PrimaryKeyConstraint("event_id", "user_id", name=op.f("pk_event_follows")),
+    )
+    op.create_index(op.f("ix_event_follows_user_id"), "event_follows", ["user_id"], unique=False)
+    op.create_table(
+        "recorded_results",
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "division",
+            sa.Enum(
+                "Open", "AA", "A", "BB", "B", "C", "Novice", name="division", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("winner_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("loser_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("played_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["event_id"], ["events.id"], name=op.f("fk_recorded_results_event_id")),
+        sa.PrimaryKeyConstraint("match_id", name=op.f("pk_recorded_results")),
+    )
+    op.create_index(
+        op.f("ix_recorded_results_division_sequence"),
+        "recorded_results",
+        ["division", "sequence"],
+        unique=False,
+    )
+    op.create_table(
+        "registrations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("team_id", sa.Uuid(), nullable=True),
+        sa.Column("guest_name", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending_payment",
+                "confirmed",
+                "waitlisted",
+                "refunded",
+                "cancelled",
+                name="registrationstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("fee_cents", sa.Integer(), nullable=False),
+        sa.Column("payment_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("checked_in_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("withdrawn_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("seed", sa.Integer(), nullable=True),
+        sa.Column("final_rank", sa.Integer(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["event_id"], ["events.id"], name=op.f("fk_registrations_event_id")),
+        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_registrations_team_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_registrations_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_registrations")),
+    )
+    op.create_index(op.f("ix_registrations_event_id"), "registrations", ["event_id"], unique=False)
+    op.create_index(
+        op.f("ix_registrations_payment_due_at"), "registrations", ["payment_due_at"], unique=False
+    )
+    op.create_index(op.f("ix_registrations_team_id"), "registrations", ["team_id"], unique=False)
+    op.create_index(op.f("ix_registrations_user_id"), "registrations", ["user_id"], unique=False)
+    op.create_table(
+        "socket_connections",
+        sa.Column("socket_id", sa.Text(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["user_sessions.id"],
+            name=op.f("fk_socket_connections_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("socket_id", name=op.f("pk_socket_connections")),
+    )
+    op.create_index(
+        op.f("ix_socket_connections_session_id"), "socket_connections", ["session_id"], unique=False
+    )
+    op.create_table(
+        "team_members",
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("invited", "confirmed", name="memberstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("is_captain", sa.Boolean(), nullable=False),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_team_members_team_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_team_members_user_id")),
+        sa.PrimaryKeyConstraint("team_id", "user_id", name=op.f("pk_team_members")),
+    )
+    op.create_index(op.f("ix_team_members_user_id"), "team_members", ["user_id"], unique=False)
+    op.create_table(
+        "lineup_members",
+        sa.Column("registration_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["event_id"], ["events.id"], name=op.f("fk_lineup_members_event_id")),
+        sa.ForeignKeyConstraint(
+            ["registration_id"], ["registrations.id"], name=op.f("fk_lineup_members_registration_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_lineup_members_user_id")),
+        sa.PrimaryKeyConstraint("registration_id", "user_id", name=op.f("pk_lineup_members")),
+    )
+    op.create_index(
+        op.f("ix_lineup_members_event_id_user_id"),
+        "lineup_members",
+        ["event_id", "user_id"],
+        unique=True,
+        postgresql_where=sa.text("is_active"),
+    )
+    op.create_index(op.f("ix_lineup_members_user_id"), "lineup_members", ["user_id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_lineup_members_user_id"), table_name="lineup_members")
+    op.drop_index(
+        op.f("ix_lineup_members_event_id_user_id"),
+        table_name="lineup_members",
+        postgresql_where=sa.text("is_active"),
+    )
+    op.drop_table("lineup_members")
+    op.drop_index(op.f("ix_team_members_user_id"), table_name="team_members")
+    op.drop_table("team_members")
+    op.drop_index(op.f("ix_socket_connections_session_id"), table_name="socket_connections")
+    op.drop_table("socket_connections")
+    op.drop_index(op.f("ix_registrations_user_id"), table_name="registrations")
+    op.drop_index(op.f("ix_registrations_team_id"), table_name="registrations")
+    op.drop_index(op.f("ix_registrations_payment_due_at"), table_name="registrations")
+    op.drop_index(op.f("ix_registrations_event_id"), table_name="registrations")
+    op.drop_table("registrations")
+    op.drop_index(op.f("ix_recorded_results_division_sequence"), table_name="recorded_results")
+    op.drop_table("recorded_results")
+    op.drop_index(op.f("ix_event_follows_user_id"), table_name="event_follows")
+    op.drop_table("event_follows")
+    op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
+    op.drop_index(op.f("ix_device_tokens_session_id"), table_name="device_tokens")
+    op.drop_table("device_tokens")
+    op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
+    op.drop_index(op.f("ix_user_sessions_expires_at"), table_name="user_sessions")
+    op.drop_table("user_sessions")
+    op.drop_table("teams")
+    op.drop_index(op.f("ix_role_requests_user_id_role"), table_name="role_requests")
+    op.drop_index(
+        op.f("ix_role_requests_created_at_id"),
+        table_name="role_requests",
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.drop_table("role_requests")
+    op.drop_index(
+        "ix_ratings_leaderboard", table_name="ratings", postgresql_where=sa.text("match_count >= 5")
+    )
+    op.drop_table("ratings")
+    op.drop_index(op.f("ix_rating_history_user_id_division_sequence"), table_name="rating_history")
+    op.drop_index(op.f("ix_rating_history_match_id"), table_name="rating_history")
+    op.drop_table("rating_history")
+    op.drop_index(op.f("ix_payments_user_id"), table_name="payments")
+    op.drop_index(op.f("ix_payments_purchase_id"), table_name="payments")
+    op.drop_table("payments")
+    op.drop_index(op.f("ix_notifications_user_id_id"), table_name="notifications")
+    op.drop_index(
+        "ix_notifications_unread", table_name="notifications", postgresql_where=sa.text("read_at IS NULL")
+    )
+    op.drop_index(
+        op.f("ix_notifications_email_due_at"),
+        table_name="notifications",
+        postgresql_where=sa.text("email_due_at IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_notifications_actor_id"),
+        table_name="notifications",
+        postgresql_where=sa.text("actor_id IS NOT NULL"),
+    )
+    op.drop_table("notifications")
+    op.drop_table("muted_categories")
+    op.drop_index(op.f("ix_events_organizer_id_start_at"), table_name="events")
+    op.drop_index(op.f("ix_events_court_id"), table_name="events")
+    op.drop_index(op.f("ix_events_completes_at"), table_name="events")
+    op.drop_table("events")
+    op.drop_table("users")
+    op.drop_index(op.f("ix_sign_in_challenges_email"), table_name="sign_in_challenges")
+    op.drop_index(op.f("ix_sign_in_challenges_client_hash"), table_name="sign_in_challenges")
+    op.drop_table("sign_in_challenges")
+    op.drop_table("courts")
