@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { TextField } from '../../src/components';
+import { Button, Stack, TextField } from '../../src/components';
 import { moment } from '../../src/utils/dates';
 
 const FIELDS_BY_MODE = {
@@ -7,19 +7,25 @@ const FIELDS_BY_MODE = {
   time: { label: 'Time value', format: 'HH:mm' },
 };
 
-function Picker({ mode, value, onChange }) {
+function Picker({ mode, value, onConfirm, onCancel }) {
   const { label, format } = FIELDS_BY_MODE[mode];
   const [text, setText] = useState(moment(value).format(format));
 
-  function handleChangeText(newText) {
-    setText(newText);
-    const date = moment(newText, format, true);
+  function handleDone() {
+    const date = moment(text, format, true);
     if (date.isValid()) {
-      onChange(date.toDate());
+      onConfirm(date.toDate());
+    } else {
+      onCancel();
     }
   }
 
-  return <TextField label={label} hint={format} value={text} onChangeText={handleChangeText} />;
+  return (
+    <Stack gap="sm">
+      <TextField label={label} hint={format} value={text} onChangeText={setText} />
+      <Button label="Done" variant="secondary" onPress={handleDone} />
+    </Stack>
+  );
 }
 
-export const fakeDatePicker = { Picker, isInline: true };
+export const fakeDatePicker = { Picker };

@@ -31,29 +31,13 @@ const pagedApi = baseApi.injectEndpoints({
 
 /**
  * Reads a generated endpoint that takes `cursor` and returns `{items, nextCursor}`.
- * `items` holds the rows of all loaded pages, and `data` the body of the first page.
+ * Returns the infinite query result, with the rows of all loaded pages in `items`.
  */
 export function usePagedList(endpoint, args = {}, options = {}) {
   const query = pagedApi.useListPagesInfiniteQuery({ endpointName: endpoint.name, args }, options);
   const pages = query.currentData?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
-
-  return {
-    items,
-    data: pages?.[0],
-    error: query.error,
-    isError: query.isError,
-    isLoading: !pages && query.isFetching,
-    isFetching: query.isFetching,
-    isLoadingMore: query.isFetchingNextPage,
-    hasMore: query.hasNextPage,
-    refetch: query.refetch,
-    loadMore() {
-      if (query.hasNextPage && !query.isFetching) {
-        query.fetchNextPage();
-      }
-    },
-  };
+  return { ...query, items };
 }
 
 /** Returns an action that applies `updatePages` to a draft of the list's cached pages. */

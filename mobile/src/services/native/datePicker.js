@@ -1,24 +1,48 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Platform } from 'react-native';
+import { Button, Stack } from '../../components';
 
-function Picker({ mode, value, minimumDate, maximumDate, isDark, onChange, onDismiss }) {
-  // Android reopens its dialog whenever a handler changes, so the first ones are kept.
-  const [handlers] = useState({ onValueChange: (event, date) => onChange(date), onDismiss });
-  const iosDisplay = mode === 'date' ? 'inline' : 'spinner';
+/** iOS draws the picker in place, and reports every turn of its wheels. */
+function InlinePicker({ mode, value, minimumDate, maximumDate, isDark, label, onConfirm }) {
+  const [selectedDate, setSelectedDate] = useState(value);
+  return (
+    <Stack gap="sm">
+      <DateTimePicker
+        accessibilityLabel={label}
+        mode={mode}
+        display={mode === 'date' ? 'inline' : 'spinner'}
+        themeVariant={isDark ? 'dark' : 'light'}
+        value={selectedDate}
+        minimumDate={minimumDate}
+        maximumDate={maximumDate}
+        onValueChange={(event, date) => setSelectedDate(date)}
+      />
+      <Button label="Done" variant="secondary" onPress={() => onConfirm(selectedDate)} />
+    </Stack>
+  );
+}
 
+/** Android opens a system dialog on mount, and again whenever one of these props changes. */
+function DialogPicker(props) {
+  const [{ mode, value, minimumDate, maximumDate, handleValueChange, onCancel }] = useState({
+    ...props,
+    handleValueChange: (event, date) => props.onConfirm(date),
+  });
   return (
     <DateTimePicker
       mode={mode}
-      display={Platform.OS === 'ios' ? iosDisplay : 'default'}
-      themeVariant={isDark ? 'dark' : 'light'}
       value={value}
       minimumDate={minimumDate}
       maximumDate={maximumDate}
-      {...handlers}
+      onValueChange={handleValueChange}
+      onDismiss={onCancel}
     />
   );
 }
 
-/** iOS draws the picker in place and reports each change. Android opens a dialog on mount. */
-export const datePicker = { Picker, isInline: Platform.OS === 'ios' };
+function Picker(props) {
+  return Platform.OS === 'ios' ? <InlinePicker {...props} /> : <DialogPicker {...props} />;
+}
+
+export const datePicker = { Picker };

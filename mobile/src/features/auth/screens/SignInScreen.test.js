@@ -1,0 +1,36 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { apiError } from '../../../../tests/fakeApi';
+import { renderScreen } from '../../../../tests/renderScreen';
+import { SignInScreen } from './SignInScreen';
+
+const SEND_EMAIL = 'POST /api/auth/emails';
+
+function submitEmail(text) {
+  fireEvent.changeText(screen.getByLabelText('Email address'), text);
+  fireEvent.press(screen.getByRole('button', { name: 'Email me a sign-in link' }));
+}
+
+it('opens the code screen with the normalized address', async () => {
+  const { navigation } = await renderScreen(SignInScreen, {
+    user: null,
+    responses: { [SEND_EMAIL]: null },
+  });
+  submitEmail('  Maya@Example.com ');
+  await waitFor(() =>
+    expect(navigation.navigate).toHaveBeenCalledWith('VerifyCode', { email: 'maya@example.com' }),
+  );
+});
+
+it('sends nothing for a malformed address', async () => {
+  const { fakeApi } = await renderScreen(SignInScreen, { user: null });
+  submitEmail('maya@');
+  expect(await screen.findByText(/Enter an email address/)).toBeOnTheScreen();
+  expect(fakeApi.getRequests(SEND_EMAIL)).toEqual([]);
+});
+
+it('says so when the email cannot be sent', async () => {
+  const responses = { [SEND_EMAIL]: apiError(503, 'mail_unavailable') };
+  await renderScreen(SignInScreen, { user: null, responses });
+  submitEmail('maya@example.com');
+  expect(await screen.findByText(/couldn't send the email/)).toBeOnTheScreen();
+});
