@@ -73,6 +73,7 @@ export function BottomSheet({ visible, onClose, onHidden, ...panelProps }) {
     <QueuedModal visible={visible} onClose={onClose} onHidden={onHidden} style={styles.modal}>
       <KeyboardAvoidingView
         behavior="padding"
+        pointerEvents="box-none"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + spacing.xxl }]}
       >
@@ -85,7 +86,7 @@ export function BottomSheet({ visible, onClose, onHidden, ...panelProps }) {
 
 const useStyles = makeStyles(({ colors, radii, spacing }) => ({
   modal: { margin: 0 },
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   panel: {
     flexShrink: 1,
     borderWidth: 1,

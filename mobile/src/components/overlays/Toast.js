@@ -22,6 +22,7 @@ export function Toast({ toast, onTimeout }) {
 
   return (
     <Animated.View
+      pointerEvents="none"
       entering={FadeInUp.duration(180)}
       style={[styles.container, { top: insets.top }]}
     >
@@ -41,7 +42,6 @@ const useStyles = makeStyles(({ colors, radii, shadows, spacing }) => ({
     left: 0,
     right: 0,
     padding: spacing.md,
-    pointerEvents: 'none',
   },
   toast: {
     ...shadows.floating,

@@ -8,7 +8,7 @@ import { Notice } from '../display/Notice';
 import { Stack } from '../layout/Stack';
 import { useContentBottomInset } from './ContentInsetContext';
 import { EmptyState } from './EmptyState';
-import { QueryFallback } from './QueryState';
+import { getCurrentData, QueryFallback } from './QueryState';
 import { useRefreshControl } from './useRefreshControl';
 
 function getItemId(item) {
@@ -18,7 +18,7 @@ function getItemId(item) {
 function ListFooter({ query }) {
   const isOffline = useIsOffline();
 
-  if (query.isFetchingNextPage) {
+  if (query.isLoadingMore) {
     return (
       <Stack padding="lg">
         <ActivityIndicator aria-label="Loading more" />
@@ -51,14 +51,8 @@ export function PagedList({
   const styles = useStyles();
   const paddingBottom = useContentBottomInset();
   const refreshControl = useRefreshControl(query.refetch);
-  const isLoaded = query.currentData !== undefined;
+  const isLoaded = getCurrentData(query) !== undefined;
   const rows = isLoaded ? (items ?? []) : [];
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching && !query.error) {
-      query.fetchNextPage();
-    }
-  }
 
   function renderGroupedItem(rowInfo) {
     const isFirst = rowInfo.index === 0;
@@ -86,7 +80,7 @@ export function PagedList({
       }
       ListFooterComponent={isLoaded ? <ListFooter query={query} /> : null}
       refreshControl={refreshControl}
-      onEndReached={loadNextPage}
+      onEndReached={() => query.loadMore?.()}
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

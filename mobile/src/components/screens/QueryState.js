@@ -4,6 +4,11 @@ import { Stack } from '../layout/Stack';
 import { EmptyState } from './EmptyState';
 import { SkeletonList } from './Skeleton';
 
+/** Returns the data for the query's current arguments. A paged list exposes it as `data`. */
+export function getCurrentData(query) {
+  return 'currentData' in query ? query.currentData : query.data;
+}
+
 /** Renders the loading, error or offline state of a query that has no data. */
 export function QueryFallback({ query, skeleton = <SkeletonList /> }) {
   const isOffline = useIsOffline();
@@ -35,7 +40,7 @@ export function QueryFallback({ query, skeleton = <SkeletonList /> }) {
 }
 
 export function QueryState({ query, skeleton, isEmpty, empty, padded = false, children }) {
-  const data = query.currentData;
+  const data = getCurrentData(query);
 
   if (data !== undefined && !isEmpty?.(data)) {
     return children(data);
