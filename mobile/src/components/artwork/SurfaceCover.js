@@ -7,8 +7,8 @@ import { Photo } from '../display/Photo';
 import { BallShape } from './BallMark';
 import { BACKDROPS_BY_SURFACE } from './coverBackdrops';
 
-const MESH_COLUMNS = Array.from({ length: 25 }, (_, index) => `M${index * 10 - 120} 102v40`);
-const MESH_ROWS = [112, 122, 132].map((y) => `M-132 ${y}h264`);
+const MESH_COLUMNS = Array.from({ length: 27 }, (_, index) => `M${index * 10 - 130} 102v40`);
+const MESH_ROWS = [112, 122, 132].map((y) => `M-140 ${y}h280`);
 const MESH_PATH = [...MESH_COLUMNS, ...MESH_ROWS].join('');
 
 function Net() {
@@ -16,10 +16,10 @@ function Net() {
 
   return (
     <G>
-      <Rect x={-132} y={102} width={264} height={40} fill={mesh} opacity={0.12} />
+      <Rect x={-140} y={102} width={280} height={40} fill={mesh} opacity={0.12} />
       <Path d={MESH_PATH} stroke={mesh} strokeWidth={0.8} opacity={0.5} />
-      <Path d="M-132 102h264M-132 142h264" stroke={tape} strokeWidth={3.5} />
-      <Path d="M-134 96v96M134 96v96" stroke={post} strokeWidth={6.5} strokeLinecap="round" />
+      <Path d="M-140 102h280M-140 142h280" stroke={tape} strokeWidth={3.5} />
+      <Path d="M-142 96v96M142 96v96" stroke={post} strokeWidth={6.5} strokeLinecap="round" />
     </G>
   );
 }

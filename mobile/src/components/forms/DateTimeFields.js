@@ -1,9 +1,9 @@
 import { useState } from 'react';
+import { Platform } from 'react-native';
 
 import { useServices } from '../../services/ServicesContext';
 import { useTheme } from '../../theme';
 import { moment } from '../../utils/dates';
-import { Button } from '../controls/Button';
 import { BottomSheet } from '../overlays/BottomSheet';
 import { PickerField } from './PickerField';
 
@@ -21,17 +21,11 @@ function toOptionalDate(value) {
 }
 
 function DateTimeField({ mode, label, value, onChange, minimumDate, maximumDate, ...fieldProps }) {
-  const { Picker, isInline } = useServices().datePicker;
+  const { Picker } = useServices().datePicker;
   const { isDark } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
-  const [draftDate, setDraftDate] = useState(null);
   const { valueFormat, displayFormat, icon } = MODES[mode];
   const selectedMoment = value ? moment(value, valueFormat) : null;
-
-  function openPicker() {
-    setDraftDate((selectedMoment ?? moment(minimumDate).startOf('hour')).toDate());
-    setIsOpen(true);
-  }
 
   function closePicker() {
     setIsOpen(false);
@@ -45,35 +39,32 @@ function DateTimeField({ mode, label, value, onChange, minimumDate, maximumDate,
   const picker = (
     <Picker
       mode={mode}
-      value={draftDate}
+      label={label}
+      value={(selectedMoment ?? moment(minimumDate).startOf('hour')).toDate()}
       minimumDate={toOptionalDate(minimumDate)}
       maximumDate={toOptionalDate(maximumDate)}
       isDark={isDark}
-      onChange={isInline ? setDraftDate : confirmDate}
-      onDismiss={closePicker}
+      onConfirm={confirmDate}
+      onCancel={closePicker}
     />
   );
 
+  // Android's picker is a system dialog; elsewhere it is a view that needs a sheet around it.
   return (
     <>
       <PickerField
         label={label}
         valueLabel={selectedMoment?.format(displayFormat)}
         icon={icon}
-        onPress={openPicker}
+        onPress={() => setIsOpen(true)}
         {...fieldProps}
       />
-      {isInline ? (
-        <BottomSheet
-          visible={isOpen}
-          onClose={closePicker}
-          title={label}
-          footer={<Button label="Done" onPress={() => confirmDate(draftDate)} />}
-        >
+      {Platform.OS === 'android' ? (
+        isOpen && picker
+      ) : (
+        <BottomSheet visible={isOpen} onClose={closePicker} title={label}>
           {picker}
         </BottomSheet>
-      ) : (
-        isOpen && picker
       )}
     </>
   );

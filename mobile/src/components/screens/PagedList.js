@@ -8,7 +8,7 @@ import { Notice } from '../display/Notice';
 import { Stack } from '../layout/Stack';
 import { useContentBottomInset } from './ContentInsetContext';
 import { EmptyState } from './EmptyState';
-import { getCurrentData, QueryFallback } from './QueryState';
+import { QueryFallback } from './QueryState';
 import { useRefreshControl } from './useRefreshControl';
 
 function getItemId(item) {
@@ -18,7 +18,7 @@ function getItemId(item) {
 function ListFooter({ query }) {
   const isOffline = useIsOffline();
 
-  if (query.isLoadingMore) {
+  if (query.isFetchingNextPage) {
     return (
       <Stack padding="lg">
         <ActivityIndicator aria-label="Loading more" />
@@ -51,8 +51,14 @@ export function PagedList({
   const styles = useStyles();
   const paddingBottom = useContentBottomInset();
   const refreshControl = useRefreshControl(query.refetch);
-  const isLoaded = getCurrentData(query) !== undefined;
+  const isLoaded = query.currentData !== undefined;
   const rows = isLoaded ? (items ?? []) : [];
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetching && !query.error) {
+      query.fetchNextPage();
+    }
+  }
 
   function renderGroupedItem(rowInfo) {
     const isFirst = rowInfo.index === 0;
@@ -80,7 +86,7 @@ export function PagedList({
       }
       ListFooterComponent={isLoaded ? <ListFooter query={query} /> : null}
       refreshControl={refreshControl}
-      onEndReached={() => query.loadMore?.()}
+      onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -4,11 +4,6 @@ import { Stack } from '../layout/Stack';
 import { EmptyState } from './EmptyState';
 import { SkeletonList } from './Skeleton';
 
-/** Returns the data for the query's current arguments. A paged list exposes it as `data`. */
-export function getCurrentData(query) {
-  return 'currentData' in query ? query.currentData : query.data;
-}
-
 /** Renders the loading, error or offline state of a query that has no data. */
 export function QueryFallback({ query, skeleton = <SkeletonList /> }) {
   const isOffline = useIsOffline();
@@ -40,7 +35,7 @@ export function QueryFallback({ query, skeleton = <SkeletonList /> }) {
 }
 
 export function QueryState({ query, skeleton, isEmpty, empty, padded = false, children }) {
-  const data = getCurrentData(query);
+  const data = query.currentData;
 
   if (data !== undefined && !isEmpty?.(data)) {
     return children(data);
