@@ -60,8 +60,8 @@ export const test = baseTest.extend({
     await Promise.all(contexts.map((context) => context.close()));
   },
 
-  clock: ({ anonymousApi, browserContexts }, use) =>
-    use(createClock(anonymousApi, browserContexts)),
+  clock: ({ anonymousApi, browserContexts }, use, testInfo) =>
+    use(createClock(anonymousApi, browserContexts, testInfo.project.outputDir)),
 
   /** Each call opens the app in its own browser context. An uncaught page error fails the test. */
   openApp: async ({ baseURL, browser, browserContexts, clock }, use) => {
