@@ -1,5 +1,5 @@
-export declare const addTagTypes: readonly ["notifications", "notificationToggles", "me"];
-declare const injectedRtkApi: import("@reduxjs/toolkit/query").Api<typeof import("./baseQuery").baseQuery, import("@reduxjs/toolkit/query").UpdateDefinitions<{}, "notifications" | "notificationToggles" | "me", never> & import("@reduxjs/toolkit/query").EndpointDefinitions, "api", "notifications" | "notificationToggles" | "me", import("@reduxjs/toolkit/query/react").ReactApiModules>;
+export declare const addTagTypes: readonly ["notifications", "notificationToggles", "ratings", "me"];
+declare const injectedRtkApi: import("@reduxjs/toolkit/query").Api<typeof import("./baseQuery").baseQuery, import("@reduxjs/toolkit/query").UpdateDefinitions<{}, "notifications" | "notificationToggles" | "ratings" | "me", never> & import("@reduxjs/toolkit/query").EndpointDefinitions, "api", "notifications" | "notificationToggles" | "ratings" | "me", import("@reduxjs/toolkit/query/react").ReactApiModules>;
 export { injectedRtkApi as api };
 export type SendSignInEmailApiResponse = unknown;
 export type SendSignInEmailApiArg = {
@@ -38,6 +38,25 @@ export type UpdateNotificationToggleApiArg = {
 export type RegisterDeviceTokenApiResponse = unknown;
 export type RegisterDeviceTokenApiArg = {
     deviceTokenCreate: DeviceTokenCreate;
+};
+export type GetLeaderboardApiResponse = LeaderboardPage;
+export type GetLeaderboardApiArg = {
+    division: Division;
+    cursor?: string | null;
+    limit?: number;
+};
+export type GetPlayerRatingsApiResponse = 
+/** status 200 Successful Response */ PlayerRatingsResponse;
+export type GetPlayerRatingsApiArg = {
+    userId: string;
+};
+export type ListRatingHistoryApiResponse = 
+/** status 200 Successful Response */ PageRatingHistoryItem;
+export type ListRatingHistoryApiArg = {
+    userId: string;
+    division: Division;
+    cursor?: string | null;
+    limit?: number;
 };
 export type GetCurrentUserApiResponse = CurrentUserResponse;
 export type GetCurrentUserApiArg = void;
@@ -130,6 +149,49 @@ export type DeviceTokenCreate = {
     token: string;
     platform: DevicePlatform;
 };
+export type UserSummary = {
+    id: string;
+    displayName: string;
+    username: string | null;
+    photoUrl: string | null;
+};
+export type LeaderboardRow = {
+    rank: number;
+    user: UserSummary;
+    rating: number;
+    matchCount: number;
+};
+export type Division = 'Open' | 'AA' | 'A' | 'BB' | 'B' | 'C' | 'Novice';
+export type DivisionRating = {
+    division: Division;
+    rank: number | null;
+    rating: number;
+    matchCount: number;
+    remainingMatchCount: number;
+};
+export type LeaderboardPage = {
+    items: LeaderboardRow[];
+    nextCursor: string | null;
+    viewer: DivisionRating;
+};
+export type PlayerRatingsResponse = {
+    user: UserSummary;
+    ratings: DivisionRating[];
+};
+export type RatingHistoryItem = {
+    matchId: string;
+    eventId: string;
+    eventName: string;
+    hasWon: boolean;
+    opponentNames: string[];
+    ratingBefore: number;
+    ratingAfter: number;
+    playedAt: string;
+};
+export type PageRatingHistoryItem = {
+    items: RatingHistoryItem[];
+    nextCursor: string | null;
+};
 export type ProfileUpdate = {
     displayName: string;
     username: string;
@@ -139,4 +201,4 @@ export type RoleRequestCreate = {
     role: 'organizer' | 'coach';
     note?: string;
 };
-export declare const useSendSignInEmailMutation: any, useSignInWithCodeMutation: any, useSignInWithLinkMutation: any, useSignOutMutation: any, useListNotificationsQuery: any, useCountUnreadNotificationsQuery: any, useMarkNotificationsReadMutation: any, useListNotificationTogglesQuery: any, useUpdateNotificationToggleMutation: any, useRegisterDeviceTokenMutation: any, useGetCurrentUserQuery: any, useUpdateProfileMutation: any, useRequestRoleMutation: any, useSearchCitiesQuery: any;
+export declare const useSendSignInEmailMutation: any, useSignInWithCodeMutation: any, useSignInWithLinkMutation: any, useSignOutMutation: any, useListNotificationsQuery: any, useCountUnreadNotificationsQuery: any, useMarkNotificationsReadMutation: any, useListNotificationTogglesQuery: any, useUpdateNotificationToggleMutation: any, useRegisterDeviceTokenMutation: any, useGetLeaderboardQuery: any, useGetPlayerRatingsQuery: any, useListRatingHistoryQuery: any, useGetCurrentUserQuery: any, useUpdateProfileMutation: any, useRequestRoleMutation: any, useSearchCitiesQuery: any;

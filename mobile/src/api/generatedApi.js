@@ -1,5 +1,5 @@
 import { baseApi as api } from './baseApi';
-export const addTagTypes = ['notifications', 'notificationToggles', 'me'];
+export const addTagTypes = ['notifications', 'notificationToggles', 'ratings', 'me'];
 const injectedRtkApi = api
     .enhanceEndpoints({
     addTagTypes,
@@ -68,6 +68,32 @@ const injectedRtkApi = api
             }),
             invalidatesTags: [],
         }),
+        getLeaderboard: build.query({
+            query: (queryArg) => ({
+                url: `/api/rankings/${encodeURIComponent(String(queryArg.division))}`,
+                params: {
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ['ratings'],
+        }),
+        getPlayerRatings: build.query({
+            query: (queryArg) => ({
+                url: `/api/players/${encodeURIComponent(String(queryArg.userId))}/ratings`,
+            }),
+            providesTags: ['ratings'],
+        }),
+        listRatingHistory: build.query({
+            query: (queryArg) => ({
+                url: `/api/players/${encodeURIComponent(String(queryArg.userId))}/ratings/${encodeURIComponent(String(queryArg.division))}/history`,
+                params: {
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ['ratings'],
+        }),
         getCurrentUser: build.query({
             query: () => ({ url: `/api/me` }),
             providesTags: ['me'],
@@ -101,4 +127,4 @@ const injectedRtkApi = api
     overrideExisting: false,
 });
 export { injectedRtkApi as api };
-export const { useSendSignInEmailMutation, useSignInWithCodeMutation, useSignInWithLinkMutation, useSignOutMutation, useListNotificationsQuery, useCountUnreadNotificationsQuery, useMarkNotificationsReadMutation, useListNotificationTogglesQuery, useUpdateNotificationToggleMutation, useRegisterDeviceTokenMutation, useGetCurrentUserQuery, useUpdateProfileMutation, useRequestRoleMutation, useSearchCitiesQuery, } = injectedRtkApi;
+export const { useSendSignInEmailMutation, useSignInWithCodeMutation, useSignInWithLinkMutation, useSignOutMutation, useListNotificationsQuery, useCountUnreadNotificationsQuery, useMarkNotificationsReadMutation, useListNotificationTogglesQuery, useUpdateNotificationToggleMutation, useRegisterDeviceTokenMutation, useGetLeaderboardQuery, useGetPlayerRatingsQuery, useListRatingHistoryQuery, useGetCurrentUserQuery, useUpdateProfileMutation, useRequestRoleMutation, useSearchCitiesQuery, } = injectedRtkApi;
