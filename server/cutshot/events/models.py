@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from cutshot.core.database import Base, PydanticJson, UuidPrimaryKey
@@ -25,6 +25,13 @@ class EventStatus(StrEnum):
     CANCELLED = "cancelled"
 
 
+UPCOMING_STATUSES = (EventStatus.OPEN, EventStatus.FULL)
+ACTIVE_STATUSES = (*UPCOMING_STATUSES, EventStatus.IN_PROGRESS)
+# A query uses a partial index only if it repeats the predicate with literals, not bound parameters.
+IS_UPCOMING = text("status IN ('open', 'full')")
+IS_ACTIVE = text("status IN ('open', 'full', 'in_progress')")
+
+
 class EventCategory(StrEnum):
     MEN = "men"
     WOMEN = "women"
@@ -40,7 +47,13 @@ class SkillLevel(StrEnum):
 
 class Event(Base):
     __tablename__ = "events"
-    __table_args__ = (Index(None, "organizer_id", "start_at"),)
+    __table_args__ = (
+        Index(None, "organizer_id", "start_at"),
+        Index(None, "start_at", postgresql_where=IS_UPCOMING),
+        Index(
+            "ix_events_location", text("point(lng, lat)"), postgresql_using="gist", postgresql_where=IS_ACTIVE
+        ),
+    )
 
     id: Mapped[UuidPrimaryKey]
     organizer_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
@@ -56,7 +69,9 @@ class Event(Base):
     surface: Mapped[Surface]
 
     court_id: Mapped[UUID | None] = mapped_column(ForeignKey("courts.id"), index=True)
+    # The court's name, or a street address when court_id is null.
     venue_text: Mapped[str]
+    city_id: Mapped[int | None]
     city: Mapped[str]
     lat: Mapped[float]
     lng: Mapped[float]
@@ -89,9 +104,22 @@ class Event(Base):
     def registers_teams(self) -> bool:
         return self.type != EventType.PICKUP and self.team_size > 1
 
+    @property
+    def remaining_capacity(self) -> int:
+        return max(self.capacity - self.reserved_count, 0)
+
 
 class EventFollow(Base):
     __tablename__ = "event_follows"
 
     event_id: Mapped[UUID] = mapped_column(ForeignKey("events.id", ondelete="CASCADE"), primary_key=True)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True, index=True)
+
+
+class Announcement(Base):
+    __tablename__ = "announcements"
+
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    event_id: Mapped[UUID] = mapped_column(ForeignKey("events.id", ondelete="CASCADE"), index=True)
+    body: Mapped[str]
+    created_at: Mapped[datetime]

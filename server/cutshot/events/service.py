@@ -2,12 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, func, select, update
 
 from cutshot.context import Context
 from cutshot.core.errors import ForbiddenError, NotFoundError
 from cutshot.core.realtime import get_room_name
-from cutshot.events.models import Event, EventFollow, EventStatus
+from cutshot.events.models import ACTIVE_STATUSES, Announcement, Event, EventFollow, EventStatus
 from cutshot.users.models import User
 
 
@@ -55,3 +55,21 @@ def mark_event_changed(context: Context, event: Event) -> None:
 
 async def list_follower_ids(context: Context, event_id: UUID) -> list[UUID]:
     return list(await context.session.scalars(select(EventFollow.user_id).filter_by(event_id=event_id)))
+
+
+async def count_open_events(context: Context, organizer_id: UUID) -> int:
+    statement = select(func.count()).where(
+        Event.organizer_id == organizer_id, Event.status.in_(ACTIVE_STATUSES)
+    )
+    return (await context.session.scalars(statement)).one()
+
+
+async def remove_user_data(context: Context, user_id: UUID) -> None:
+    """Delete the user's follows, drafts and announcements. Published events stay, for their results."""
+    organized_event_ids = select(Event.id).filter_by(organizer_id=user_id)
+    await context.session.execute(delete(EventFollow).filter_by(user_id=user_id))
+    await context.session.execute(delete(Announcement).where(Announcement.event_id.in_(organized_event_ids)))
+    await context.session.execute(delete(Event).filter_by(organizer_id=user_id, status=EventStatus.DRAFT))
+    await context.session.execute(
+        update(Event).filter_by(organizer_id=user_id).values(description="", version=Event.version + 1)
+    )
