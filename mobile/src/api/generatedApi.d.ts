@@ -1,5 +1,5 @@
-export declare const addTagTypes: readonly ["notifications", "notificationToggles", "ratings", "me"];
-declare const injectedRtkApi: import("@reduxjs/toolkit/query").Api<typeof import("./baseQuery").baseQuery, import("@reduxjs/toolkit/query").UpdateDefinitions<{}, "notifications" | "notificationToggles" | "ratings" | "me", never> & import("@reduxjs/toolkit/query").EndpointDefinitions, "api", "notifications" | "notificationToggles" | "ratings" | "me", import("@reduxjs/toolkit/query/react").ReactApiModules>;
+export declare const addTagTypes: readonly ["events", "notifications", "notificationToggles", "ratings", "me"];
+declare const injectedRtkApi: import("@reduxjs/toolkit/query").Api<typeof import("./baseQuery").baseQuery, import("@reduxjs/toolkit/query").UpdateDefinitions<{}, "events" | "notifications" | "notificationToggles" | "ratings" | "me", never> & import("@reduxjs/toolkit/query").EndpointDefinitions, "api", "events" | "notifications" | "notificationToggles" | "ratings" | "me", import("@reduxjs/toolkit/query/react").ReactApiModules>;
 export { injectedRtkApi as api };
 export type SendSignInEmailApiResponse = unknown;
 export type SendSignInEmailApiArg = {
@@ -15,6 +15,56 @@ export type SignInWithLinkApiArg = {
 };
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
+export type ListEventsApiResponse = PageEventSummary;
+export type ListEventsApiArg = {
+    lat: number;
+    lng: number;
+    radiusMiles?: number;
+    type?: EventType | null;
+    division?: Division[];
+    skillLevel?: SkillLevel[];
+    startFrom?: string | null;
+    startBefore?: string | null;
+    cursor?: string | null;
+    limit?: number;
+};
+export type CreateEventApiResponse = EventDetail;
+export type CreateEventApiArg = {
+    eventCreate: EventCreate;
+};
+export type ListCourtEventsApiResponse = PageEventSummary;
+export type ListCourtEventsApiArg = {
+    courtId: string;
+    cursor?: string | null;
+    limit?: number;
+};
+export type GetEventApiResponse = EventDetail;
+export type GetEventApiArg = {
+    eventId: string;
+};
+export type DeleteDraftEventApiResponse = unknown;
+export type DeleteDraftEventApiArg = {
+    eventId: string;
+};
+export type PublishEventApiResponse = EventDetail;
+export type PublishEventApiArg = {
+    eventId: string;
+};
+export type FollowEventApiResponse = unknown;
+export type FollowEventApiArg = {
+    eventId: string;
+};
+export type UnfollowEventApiResponse = unknown;
+export type UnfollowEventApiArg = {
+    eventId: string;
+};
+export type ListAnnouncementsApiResponse = 
+/** status 200 Successful Response */ PageAnnouncementResponse;
+export type ListAnnouncementsApiArg = {
+    eventId: string;
+    cursor?: string | null;
+    limit?: number;
+};
 export type ListNotificationsApiResponse = 
 /** status 200 Successful Response */ PageNotificationResponse;
 export type ListNotificationsApiArg = {
@@ -119,6 +169,153 @@ export type CodeSignIn = {
 export type LinkSignIn = {
     token: string;
 };
+export type EventType = 'pickup' | 'tournament' | 'league';
+export type EventStatus = 'draft' | 'open' | 'full' | 'in_progress' | 'completed' | 'cancelled';
+export type Division = 'Open' | 'AA' | 'A' | 'BB' | 'B' | 'C' | 'Novice';
+export type SkillLevel = 'beginner' | 'intermediate' | 'advanced';
+export type EventCategory = 'men' | 'women' | 'coed' | 'any';
+export type Surface = 'sand' | 'indoor' | 'grass';
+export type RecurrenceFrequency = 'weekly' | 'biweekly';
+export type Recurrence = {
+    frequency?: RecurrenceFrequency;
+    weekCount?: number;
+};
+export type EventFormat = 'single_elimination' | 'double_elimination' | 'pool_play' | 'round_robin';
+export type PaymentMode = 'in_app' | 'in_person';
+export type EventSummary = {
+    id: string;
+    type: EventType;
+    status: EventStatus;
+    name: string;
+    division: Division;
+    skillLevel: SkillLevel;
+    category: EventCategory;
+    surface: Surface;
+    courtId: string | null;
+    venueText: string;
+    city: string;
+    lat: number;
+    lng: number;
+    timeZone: string;
+    startAt: string;
+    recurrence: Recurrence | null;
+    format: EventFormat | null;
+    teamSize: number;
+    registersTeams: boolean;
+    capacity: number;
+    reservedCount: number;
+    remainingCapacity: number;
+    waitlistCount: number;
+    feeCents: number;
+    paymentMode: PaymentMode;
+    drawPublishedAt: string | null;
+};
+export type PageEventSummary = {
+    items: EventSummary[];
+    nextCursor: string | null;
+};
+export type SeedingMethod = 'rating' | 'manual';
+export type FinalFormat = 'grand_final' | 'crossover';
+export type TiebreakPreset = 'usav' | 'fivb_beach';
+export type ScoringFormat = {
+    setCount?: number;
+    playsAllSets?: boolean;
+    targetPoints?: number;
+    pointCap?: number | null;
+};
+export type DrawOptions = {
+    seedingMethod?: SeedingMethod;
+    hasThirdPlaceMatch?: boolean;
+    finalFormat?: FinalFormat;
+    poolSize?: number;
+    goldCountPerPool?: number;
+    hasSilverBracket?: boolean;
+    tiebreak?: TiebreakPreset;
+    hasReferees?: boolean;
+    allowsPlayerScoring?: boolean;
+    poolScoring?: ScoringFormat | null;
+    bracketScoring?: ScoringFormat | null;
+    poolMatchMinutes?: number;
+    bracketMatchMinutes?: number;
+    matchesPerDate?: number;
+    playoffSize?: number | null;
+};
+export type UserSummary = {
+    id: string;
+    displayName: string;
+    username: string | null;
+    photoUrl: string | null;
+};
+export type EventDetail = {
+    id: string;
+    type: EventType;
+    status: EventStatus;
+    name: string;
+    division: Division;
+    skillLevel: SkillLevel;
+    category: EventCategory;
+    surface: Surface;
+    courtId: string | null;
+    venueText: string;
+    city: string;
+    lat: number;
+    lng: number;
+    timeZone: string;
+    startAt: string;
+    recurrence: Recurrence | null;
+    format: EventFormat | null;
+    teamSize: number;
+    registersTeams: boolean;
+    capacity: number;
+    reservedCount: number;
+    remainingCapacity: number;
+    waitlistCount: number;
+    feeCents: number;
+    paymentMode: PaymentMode;
+    drawPublishedAt: string | null;
+    version: number;
+    description: string;
+    cityId: number | null;
+    courtCount: number;
+    drawOptions: DrawOptions;
+    rescheduledAt: string | null;
+    completedAt: string | null;
+    organizer: UserSummary;
+    isOrganizer: boolean;
+    isFollowing: boolean;
+    averageRating: number | null;
+};
+export type EventCreate = {
+    type: EventType;
+    name: string;
+    description?: string;
+    division: Division;
+    skillLevel?: SkillLevel;
+    category?: EventCategory;
+    surface?: Surface;
+    courtId?: string | null;
+    venueText?: string | null;
+    cityId?: number | null;
+    courtCount?: number;
+    startAt: string;
+    recurrence?: Recurrence | null;
+    format?: EventFormat | null;
+    drawOptions?: DrawOptions;
+    teamSize?: number;
+    capacity: number;
+    feeCents?: number;
+    paymentMode?: PaymentMode;
+    isDraft?: boolean;
+};
+export type AnnouncementResponse = {
+    id: number;
+    body: string;
+    createdAt: string;
+};
+export type PageAnnouncementResponse = {
+    items: AnnouncementResponse[];
+    nextCursor: string | null;
+};
 export type NotificationCategory = 'match_schedule' | 'booking_confirmation' | 'tournament_update' | 'court_availability' | 'message' | 'team' | 'account';
 export type NotificationResponse = {
     id: number;
@@ -149,19 +346,12 @@ export type DeviceTokenCreate = {
     token: string;
     platform: DevicePlatform;
 };
-export type UserSummary = {
-    id: string;
-    displayName: string;
-    username: string | null;
-    photoUrl: string | null;
-};
 export type LeaderboardRow = {
     rank: number;
     user: UserSummary;
     rating: number;
     matchCount: number;
 };
-export type Division = 'Open' | 'AA' | 'A' | 'BB' | 'B' | 'C' | 'Novice';
 export type DivisionRating = {
     division: Division;
     rank: number | null;
@@ -201,4 +391,4 @@ export type RoleRequestCreate = {
     role: 'organizer' | 'coach';
     note?: string;
 };
-export declare const useSendSignInEmailMutation: any, useSignInWithCodeMutation: any, useSignInWithLinkMutation: any, useSignOutMutation: any, useListNotificationsQuery: any, useCountUnreadNotificationsQuery: any, useMarkNotificationsReadMutation: any, useListNotificationTogglesQuery: any, useUpdateNotificationToggleMutation: any, useRegisterDeviceTokenMutation: any, useGetLeaderboardQuery: any, useGetPlayerRatingsQuery: any, useListRatingHistoryQuery: any, useGetCurrentUserQuery: any, useUpdateProfileMutation: any, useRequestRoleMutation: any, useSearchCitiesQuery: any;
+export declare const useSendSignInEmailMutation: any, useSignInWithCodeMutation: any, useSignInWithLinkMutation: any, useSignOutMutation: any, useListEventsQuery: any, useCreateEventMutation: any, useListCourtEventsQuery: any, useGetEventQuery: any, useDeleteDraftEventMutation: any, usePublishEventMutation: any, useFollowEventMutation: any, useUnfollowEventMutation: any, useListAnnouncementsQuery: any, useListNotificationsQuery: any, useCountUnreadNotificationsQuery: any, useMarkNotificationsReadMutation: any, useListNotificationTogglesQuery: any, useUpdateNotificationToggleMutation: any, useRegisterDeviceTokenMutation: any, useGetLeaderboardQuery: any, useGetPlayerRatingsQuery: any, useListRatingHistoryQuery: any, useGetCurrentUserQuery: any, useUpdateProfileMutation: any, useRequestRoleMutation: any, useSearchCitiesQuery: any;

@@ -1,5 +1,11 @@
 import { baseApi as api } from './baseApi';
-export const addTagTypes = ['notifications', 'notificationToggles', 'ratings', 'me'];
+export const addTagTypes = [
+    'events',
+    'notifications',
+    'notificationToggles',
+    'ratings',
+    'me',
+];
 const injectedRtkApi = api
     .enhanceEndpoints({
     addTagTypes,
@@ -25,6 +31,82 @@ const injectedRtkApi = api
         signOut: build.mutation({
             query: () => ({ url: `/api/auth/session`, method: 'DELETE' }),
             invalidatesTags: [],
+        }),
+        listEvents: build.query({
+            query: (queryArg) => ({
+                url: `/api/events`,
+                params: {
+                    lat: queryArg.lat,
+                    lng: queryArg.lng,
+                    radiusMiles: queryArg.radiusMiles,
+                    type: queryArg['type'],
+                    division: queryArg.division,
+                    skillLevel: queryArg.skillLevel,
+                    startFrom: queryArg.startFrom,
+                    startBefore: queryArg.startBefore,
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ['events'],
+        }),
+        createEvent: build.mutation({
+            query: (queryArg) => ({ url: `/api/events`, method: 'POST', body: queryArg.eventCreate }),
+            invalidatesTags: ['events'],
+        }),
+        listCourtEvents: build.query({
+            query: (queryArg) => ({
+                url: `/api/courts/${encodeURIComponent(String(queryArg.courtId))}/events`,
+                params: {
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ['events'],
+        }),
+        getEvent: build.query({
+            query: (queryArg) => ({
+                url: `/api/events/${encodeURIComponent(String(queryArg.eventId))}`,
+            }),
+            providesTags: ['events'],
+        }),
+        deleteDraftEvent: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/events/${encodeURIComponent(String(queryArg.eventId))}`,
+                method: 'DELETE',
+            }),
+            invalidatesTags: ['events'],
+        }),
+        publishEvent: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/events/${encodeURIComponent(String(queryArg.eventId))}/publish`,
+                method: 'POST',
+            }),
+            invalidatesTags: ['events'],
+        }),
+        followEvent: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/events/${encodeURIComponent(String(queryArg.eventId))}/follow`,
+                method: 'PUT',
+            }),
+            invalidatesTags: ['events'],
+        }),
+        unfollowEvent: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/events/${encodeURIComponent(String(queryArg.eventId))}/follow`,
+                method: 'DELETE',
+            }),
+            invalidatesTags: ['events'],
+        }),
+        listAnnouncements: build.query({
+            query: (queryArg) => ({
+                url: `/api/events/${encodeURIComponent(String(queryArg.eventId))}/announcements`,
+                params: {
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ['events'],
         }),
         listNotifications: build.query({
             query: (queryArg) => ({
@@ -127,4 +209,4 @@ const injectedRtkApi = api
     overrideExisting: false,
 });
 export { injectedRtkApi as api };
-export const { useSendSignInEmailMutation, useSignInWithCodeMutation, useSignInWithLinkMutation, useSignOutMutation, useListNotificationsQuery, useCountUnreadNotificationsQuery, useMarkNotificationsReadMutation, useListNotificationTogglesQuery, useUpdateNotificationToggleMutation, useRegisterDeviceTokenMutation, useGetLeaderboardQuery, useGetPlayerRatingsQuery, useListRatingHistoryQuery, useGetCurrentUserQuery, useUpdateProfileMutation, useRequestRoleMutation, useSearchCitiesQuery, } = injectedRtkApi;
+export const { useSendSignInEmailMutation, useSignInWithCodeMutation, useSignInWithLinkMutation, useSignOutMutation, useListEventsQuery, useCreateEventMutation, useListCourtEventsQuery, useGetEventQuery, useDeleteDraftEventMutation, usePublishEventMutation, useFollowEventMutation, useUnfollowEventMutation, useListAnnouncementsQuery, useListNotificationsQuery, useCountUnreadNotificationsQuery, useMarkNotificationsReadMutation, useListNotificationTogglesQuery, useUpdateNotificationToggleMutation, useRegisterDeviceTokenMutation, useGetLeaderboardQuery, useGetPlayerRatingsQuery, useListRatingHistoryQuery, useGetCurrentUserQuery, useUpdateProfileMutation, useRequestRoleMutation, useSearchCitiesQuery, } = injectedRtkApi;

@@ -110,6 +110,7 @@ def upgrade() -> None:
         ),
         sa.Column("court_id", sa.Uuid(), nullable=True),
         sa.Column("venue_text", sa.Text(), nullable=False),
+        sa.Column("city_id", sa.Integer(), nullable=True),
         sa.Column("city", sa.Text(), nullable=False),
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lng", sa.Double(), nullable=False),
@@ -153,7 +154,22 @@ def upgrade() -> None:
     op.create_index(op.f("ix_events_completes_at"), "events", ["completes_at"], unique=False)
     op.create_index(op.f("ix_events_court_id"), "events", ["court_id"], unique=False)
     op.create_index(
+        "ix_events_location",
+        "events",
+        [sa.literal_column("point(lng, lat)")],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where=sa.text("status IN ('open', 'full', 'in_progress')"),
+    )
+    op.create_index(
         op.f("ix_events_organizer_id_start_at"), "events", ["organizer_id", "start_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_events_start_at"),
+        "events",
+        ["start_at"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('open', 'full')"),
     )
     op.create_table(
         "muted_categories",
@@ -363,6 +379,18 @@ def upgrade() -> None:
     op.create_index(op.f("ix_user_sessions_expires_at"), "user_sessions", ["expires_at"], unique=False)
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
+        "announcements",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_announcements_event_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_announcements")),
+    )
+    op.create_index(op.f("ix_announcements_event_id"), "announcements", ["event_id"], unique=False)
+    op.create_table(
         "device_tokens",
         sa.Column("token", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -533,6 +561,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
     op.drop_index(op.f("ix_device_tokens_session_id"), table_name="device_tokens")
     op.drop_table("device_tokens")
+    op.drop_index(op.f("ix_announcements_event_id"), table_name="announcements")
+    op.drop_table("announcements")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_index(op.f("ix_user_sessions_expires_at"), table_name="user_sessions")
     op.drop_table("user_sessions")
@@ -570,7 +600,18 @@ def downgrade() -> None:
     )
     op.drop_table("notifications")
     op.drop_table("muted_categories")
+    op.drop_index(
+        op.f("ix_events_start_at"),
+        table_name="events",
+        postgresql_where=sa.text("status IN ('open', 'full')"),
+    )
     op.drop_index(op.f("ix_events_organizer_id_start_at"), table_name="events")
+    op.drop_index(
+        "ix_events_location",
+        table_name="events",
+        postgresql_using="gist",
+        postgresql_where=sa.text("status IN ('open', 'full', 'in_progress')"),
+    )
     op.drop_index(op.f("ix_events_court_id"), table_name="events")
     op.drop_index(op.f("ix_events_completes_at"), table_name="events")
     op.drop_table("events")
