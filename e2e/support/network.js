@@ -14,6 +14,8 @@ export async function trackSockets(page) {
 }
 
 export async function goOffline(page) {
+  // A phone has its fonts in the app bundle, whereas the browser downloads each one on first use.
+  await page.evaluate('Promise.all([...document.fonts].map((font) => font.load()))');
   const connections = connectionsByPage.get(page);
   connections.isOffline = true;
   await page.context().setOffline(true);
