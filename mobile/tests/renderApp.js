@@ -1,6 +1,8 @@
 import { act, render } from '@testing-library/react-native';
+import { useStore } from 'react-redux';
 import { App } from '../App';
 import { createTestServices } from './createTestServices';
+import { trackStore } from './stores';
 
 /** Starts the whole app, as a cold start does, on whatever AsyncStorage holds. */
 export async function renderApp({ token, responses, services: overrides } = {}) {
@@ -8,7 +10,16 @@ export async function renderApp({ token, responses, services: overrides } = {}) 
   if (token) {
     await testServices.services.tokenStorage.saveToken(token);
   }
-  const view = render(<App services={testServices.services} />);
+  let store;
+  function StoreReader() {
+    store = useStore();
+    return null;
+  }
+  const view = render(
+    <App services={testServices.services}>
+      <StoreReader />
+    </App>,
+  );
   await act(async () => {});
-  return { ...view, ...testServices };
+  return { ...view, ...testServices, store: trackStore(store) };
 }

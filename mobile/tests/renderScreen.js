@@ -7,6 +7,7 @@ import { networkChanged } from '../src/store/connectivitySlice';
 import { createStore } from '../src/store/createStore';
 import { createTestServices } from './createTestServices';
 import { buildUser } from './factories';
+import { trackStore } from './stores';
 
 const Stack = createNativeStackNavigator();
 
@@ -39,6 +40,7 @@ export async function renderScreen(Screen, options = {}) {
     connectivity: { hasNetwork: !offline, isServerReachable: true },
     ...state,
   });
+  trackStore(store);
   const navigation = Object.fromEntries(
     RECORDED_NAVIGATION_METHODS.map((name) => [name, jest.fn()]),
   );
