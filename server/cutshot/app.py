@@ -10,7 +10,7 @@ from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
-from cutshot import health
+from cutshot import health, uploads
 from cutshot.account.router import router as account_router
 from cutshot.admin.router import router as admin_router
 from cutshot.agenda.router import router as agenda_router
@@ -31,6 +31,7 @@ from cutshot.context import Runtime
 from cutshot.core.error_handlers import ErrorBody, register_error_handlers
 from cutshot.core.middleware import BodyLimitErrorMiddleware, RequestLogMiddleware
 from cutshot.core.settings import Settings
+from cutshot.courts.directory import load_directory
 from cutshot.courts.router import router as courts_router
 from cutshot.events import pages as event_pages
 from cutshot.events.router import router as events_router
@@ -77,7 +78,13 @@ API_ROUTERS = [
     teams_router,
     users_router,
 ]
-PAGE_ROUTERS = [health.router, auth_pages.router, event_pages.router, notification_pages.router]
+PAGE_ROUTERS = [
+    health.router,
+    uploads.router,
+    auth_pages.router,
+    event_pages.router,
+    notification_pages.router,
+]
 JOBS = [
     *auth_jobs.JOBS,
     *registrations_jobs.JOBS,
@@ -95,6 +102,7 @@ JOBS = [
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
+    await load_directory(runtime)
     scheduler = AsyncIOScheduler(job_defaults={"coalesce": True, "misfire_grace_time": None})
     for job in JOBS:
         scheduler.add_job(job, "interval", seconds=JOB_INTERVAL_SECONDS, jitter=2, args=[runtime])

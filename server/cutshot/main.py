@@ -8,6 +8,7 @@ from cutshot.core.log_config import configure_logging
 from cutshot.core.realtime import create_socket_server
 from cutshot.core.settings import Settings
 from cutshot.integrations import Integrations
+from cutshot.integrations.file_storage import LocalFileStorage
 from cutshot.integrations.mail import SmtpMailer
 from cutshot.integrations.push import SocketPushService
 
@@ -18,6 +19,7 @@ def create_production_app() -> FastAPI:
     socket_server = create_socket_server(settings.redis_url)
     integrations = Integrations(
         clock=SystemClock(),
+        file_storage=LocalFileStorage(settings.upload_directory),
         mailer=SmtpMailer(settings),
         push_service=SocketPushService(socket_server),
         socket_server=socket_server,

@@ -8,11 +8,20 @@ import psycopg
 import uvicorn
 from sqlalchemy import make_url
 
+from cutshot.context import Runtime
 from cutshot.core.log_config import configure_logging
+from cutshot.core.settings import Settings
+from cutshot.courts.directory import load_directory
 from dev.app import create_dev_app
 from dev.database import create_database_if_missing, drop_database, migrate_database
 from dev.demo import load_demo_data
 from dev.environment import create_dev_integrations, create_dev_settings, get_database_url
+
+
+async def load_bundled_courts(settings: Settings) -> None:
+    runtime = Runtime(settings, create_dev_integrations(settings))
+    await load_directory(runtime)
+    await runtime.engine.dispose()
 
 
 def prepare_database(arguments: argparse.Namespace) -> None:
@@ -28,8 +37,10 @@ def prepare_database(arguments: argparse.Namespace) -> None:
             "Start it, or set DATABASE_URL to a server on which you can create databases."
         ) from None
     migrate_database(database_url)
+    settings = create_dev_settings(database_url)
+    asyncio.run(load_bundled_courts(settings))
     if not arguments.empty:
-        asyncio.run(load_demo_data(create_dev_settings(database_url)))
+        asyncio.run(load_demo_data(settings))
 
 
 def run_server(arguments: argparse.Namespace) -> None:

@@ -8,6 +8,7 @@ from pydantic import SecretStr
 from cutshot.core.realtime import create_socket_server
 from cutshot.core.settings import Settings
 from cutshot.integrations import Integrations
+from cutshot.integrations.file_storage import LocalFileStorage
 from dev.fakes.clock import AdjustableClock
 from dev.fakes.mail import InMemoryMailer
 from dev.fakes.push import RecordingPushService
@@ -42,6 +43,7 @@ def create_dev_integrations(settings: Settings) -> DevIntegrations:
     socket_server = create_socket_server(settings.redis_url)
     return DevIntegrations(
         clock=AdjustableClock(),
+        file_storage=LocalFileStorage(settings.upload_directory),
         mailer=InMemoryMailer(),
         push_service=RecordingPushService(socket_server),
         socket_server=socket_server,

@@ -1,3 +1,5 @@
 from fastapi import APIRouter
 
+from cutshot.bookings import models  # noqa: F401
+
 router = APIRouter()

@@ -3,6 +3,7 @@ from dataclasses import dataclass
 import socketio
 
 from cutshot.core.clock import Clock
+from cutshot.integrations.file_storage import FileStorage
 from cutshot.integrations.mail import Mailer
 from cutshot.integrations.push import PushService
 
@@ -12,6 +13,7 @@ class Integrations:
     """The outside services that an entry point builds and hands to `create_app`."""
 
     clock: Clock
+    file_storage: FileStorage
     mailer: Mailer
     push_service: PushService
     socket_server: socketio.AsyncServer

@@ -21,7 +21,8 @@ class DemoState:
     # Test logins by username, and generated players with no other role.
     login_ids: dict[str, UUID] = field(default_factory=dict)
     player_ids: list[UUID] = field(default_factory=list)
-    # Events by name.
+    # Fictional courts and events by name.
+    court_ids: dict[str, UUID] = field(default_factory=dict)
     event_ids: dict[str, UUID] = field(default_factory=dict)
 
     def get_local_time(self, day_offset: int, hour: int, minute: int = 0) -> datetime:
