@@ -1,5 +1,5 @@
-export declare const addTagTypes: readonly ["events", "notifications", "notificationToggles", "ratings", "me"];
-declare const injectedRtkApi: import("@reduxjs/toolkit/query").Api<typeof import("./baseQuery").baseQuery, import("@reduxjs/toolkit/query").UpdateDefinitions<{}, "events" | "notifications" | "notificationToggles" | "ratings" | "me", never> & import("@reduxjs/toolkit/query").EndpointDefinitions, "api", "events" | "notifications" | "notificationToggles" | "ratings" | "me", import("@reduxjs/toolkit/query/react").ReactApiModules>;
+export declare const addTagTypes: readonly ["courts", "admin", "events", "notifications", "notificationToggles", "ratings", "me"];
+declare const injectedRtkApi: import("@reduxjs/toolkit/query").Api<typeof import("./baseQuery").baseQuery, import("@reduxjs/toolkit/query").UpdateDefinitions<{}, "courts" | "admin" | "events" | "notifications" | "notificationToggles" | "ratings" | "me", never> & import("@reduxjs/toolkit/query").EndpointDefinitions, "api", "courts" | "admin" | "events" | "notifications" | "notificationToggles" | "ratings" | "me", import("@reduxjs/toolkit/query/react").ReactApiModules>;
 export { injectedRtkApi as api };
 export type SendSignInEmailApiResponse = unknown;
 export type SendSignInEmailApiArg = {
@@ -15,6 +15,39 @@ export type SignInWithLinkApiArg = {
 };
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
+export type ListCourtsApiResponse = PageCourtResponse;
+export type ListCourtsApiArg = {
+    cursor?: string | null;
+    limit?: number;
+};
+export type CreateCourtApiResponse = CourtResponse;
+export type CreateCourtApiArg = {
+    courtInput: CourtInput;
+};
+export type ListRetiredCourtsApiResponse = PageCourtResponse;
+export type ListRetiredCourtsApiArg = {
+    cursor?: string | null;
+    limit?: number;
+};
+export type GetCourtApiResponse = CourtResponse;
+export type GetCourtApiArg = {
+    courtId: string;
+};
+export type AddCourtPhotoApiResponse = CourtResponse;
+export type AddCourtPhotoApiArg = {
+    courtId: string;
+    bodyAddCourtPhoto: BodyAddCourtPhoto;
+};
+export type RemoveCourtPhotoApiResponse = CourtResponse;
+export type RemoveCourtPhotoApiArg = {
+    courtId: string;
+    url: string;
+};
+export type SuggestCourtCorrectionApiResponse = unknown;
+export type SuggestCourtCorrectionApiArg = {
+    courtId: string;
+    courtCorrectionCreate: CourtCorrectionCreate;
+};
 export type ListEventsApiResponse = PageEventSummary;
 export type ListEventsApiArg = {
     lat: number;
@@ -169,12 +202,82 @@ export type CodeSignIn = {
 export type LinkSignIn = {
     token: string;
 };
+export type Surface = 'sand' | 'indoor' | 'grass';
+export type WeeklyHours = {
+    mon?: string[] | null;
+    tue?: string[] | null;
+    wed?: string[] | null;
+    thu?: string[] | null;
+    fri?: string[] | null;
+    sat?: string[] | null;
+    sun?: string[] | null;
+};
+export type PeriodResponse = {
+    start: string;
+    end: string;
+};
+export type Amenity = 'lights' | 'nets' | 'parking' | 'restrooms' | 'water';
+export type CourtResponse = {
+    id: string;
+    name: string;
+    surface: Surface;
+    lat: number;
+    lng: number;
+    address: string | null;
+    city: string;
+    state: string;
+    timeZone: string;
+    photoUrls: string[];
+    description: string | null;
+    courtCount: number | null;
+    phone: string | null;
+    website: string | null;
+    hours: WeeklyHours | null;
+    hoursNote: string | null;
+    openPeriods?: PeriodResponse[];
+    amenities: Amenity[];
+    isReservable: boolean;
+    isBookable: boolean;
+    slotMinutes: number | null;
+    pricePerSlotCents: number | null;
+    isRetired: boolean;
+};
+export type PageCourtResponse = {
+    items: CourtResponse[];
+    nextCursor: string | null;
+};
+export type CourtInput = {
+    name: string;
+    surface: Surface;
+    lat: number;
+    lng: number;
+    address?: string | null;
+    city: string;
+    state: string;
+    timeZone: string;
+    description?: string | null;
+    courtCount?: number | null;
+    phone?: string | null;
+    website?: string | null;
+    hours?: WeeklyHours | null;
+    hoursNote?: string | null;
+    amenities?: Amenity[];
+    isReservable?: boolean;
+    slotMinutes?: number | null;
+    pricePerSlotCents?: number | null;
+    isRetired?: boolean;
+};
+export type BodyAddCourtPhoto = {
+    file: Blob;
+};
+export type CourtCorrectionCreate = {
+    message: string;
+};
 export type EventType = 'pickup' | 'tournament' | 'league';
 export type EventStatus = 'draft' | 'open' | 'full' | 'in_progress' | 'completed' | 'cancelled';
 export type Division = 'Open' | 'AA' | 'A' | 'BB' | 'B' | 'C' | 'Novice';
 export type SkillLevel = 'beginner' | 'intermediate' | 'advanced';
 export type EventCategory = 'men' | 'women' | 'coed' | 'any';
-export type Surface = 'sand' | 'indoor' | 'grass';
 export type RecurrenceFrequency = 'weekly' | 'biweekly';
 export type Recurrence = {
     frequency?: RecurrenceFrequency;
@@ -391,4 +494,4 @@ export type RoleRequestCreate = {
     role: 'organizer' | 'coach';
     note?: string;
 };
-export declare const useSendSignInEmailMutation: any, useSignInWithCodeMutation: any, useSignInWithLinkMutation: any, useSignOutMutation: any, useListEventsQuery: any, useCreateEventMutation: any, useListCourtEventsQuery: any, useGetEventQuery: any, useDeleteDraftEventMutation: any, usePublishEventMutation: any, useFollowEventMutation: any, useUnfollowEventMutation: any, useListAnnouncementsQuery: any, useListNotificationsQuery: any, useCountUnreadNotificationsQuery: any, useMarkNotificationsReadMutation: any, useListNotificationTogglesQuery: any, useUpdateNotificationToggleMutation: any, useRegisterDeviceTokenMutation: any, useGetLeaderboardQuery: any, useGetPlayerRatingsQuery: any, useListRatingHistoryQuery: any, useGetCurrentUserQuery: any, useUpdateProfileMutation: any, useRequestRoleMutation: any, useSearchCitiesQuery: any;
+export declare const useSendSignInEmailMutation: any, useSignInWithCodeMutation: any, useSignInWithLinkMutation: any, useSignOutMutation: any, useListCourtsQuery: any, useCreateCourtMutation: any, useListRetiredCourtsQuery: any, useGetCourtQuery: any, useAddCourtPhotoMutation: any, useRemoveCourtPhotoMutation: any, useSuggestCourtCorrectionMutation: any, useListEventsQuery: any, useCreateEventMutation: any, useListCourtEventsQuery: any, useGetEventQuery: any, useDeleteDraftEventMutation: any, usePublishEventMutation: any, useFollowEventMutation: any, useUnfollowEventMutation: any, useListAnnouncementsQuery: any, useListNotificationsQuery: any, useCountUnreadNotificationsQuery: any, useMarkNotificationsReadMutation: any, useListNotificationTogglesQuery: any, useUpdateNotificationToggleMutation: any, useRegisterDeviceTokenMutation: any, useGetLeaderboardQuery: any, useGetPlayerRatingsQuery: any, useListRatingHistoryQuery: any, useGetCurrentUserQuery: any, useUpdateProfileMutation: any, useRequestRoleMutation: any, useSearchCitiesQuery: any;

@@ -1,5 +1,7 @@
 import { baseApi as api } from './baseApi';
 export const addTagTypes = [
+    'courts',
+    'admin',
     'events',
     'notifications',
     'notificationToggles',
@@ -31,6 +33,62 @@ const injectedRtkApi = api
         signOut: build.mutation({
             query: () => ({ url: `/api/auth/session`, method: 'DELETE' }),
             invalidatesTags: [],
+        }),
+        listCourts: build.query({
+            query: (queryArg) => ({
+                url: `/api/courts`,
+                params: {
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ['courts'],
+        }),
+        createCourt: build.mutation({
+            query: (queryArg) => ({ url: `/api/courts`, method: 'POST', body: queryArg.courtInput }),
+            invalidatesTags: ['courts'],
+        }),
+        listRetiredCourts: build.query({
+            query: (queryArg) => ({
+                url: `/api/courts/retired`,
+                params: {
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ['courts'],
+        }),
+        getCourt: build.query({
+            query: (queryArg) => ({
+                url: `/api/courts/${encodeURIComponent(String(queryArg.courtId))}`,
+            }),
+            providesTags: ['courts'],
+        }),
+        addCourtPhoto: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/courts/${encodeURIComponent(String(queryArg.courtId))}/photos`,
+                method: 'POST',
+                body: queryArg.bodyAddCourtPhoto,
+            }),
+            invalidatesTags: ['courts'],
+        }),
+        removeCourtPhoto: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/courts/${encodeURIComponent(String(queryArg.courtId))}/photos`,
+                method: 'DELETE',
+                params: {
+                    url: queryArg.url,
+                },
+            }),
+            invalidatesTags: ['courts'],
+        }),
+        suggestCourtCorrection: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/courts/${encodeURIComponent(String(queryArg.courtId))}/corrections`,
+                method: 'POST',
+                body: queryArg.courtCorrectionCreate,
+            }),
+            invalidatesTags: ['admin'],
         }),
         listEvents: build.query({
             query: (queryArg) => ({
@@ -209,4 +267,4 @@ const injectedRtkApi = api
     overrideExisting: false,
 });
 export { injectedRtkApi as api };
-export const { useSendSignInEmailMutation, useSignInWithCodeMutation, useSignInWithLinkMutation, useSignOutMutation, useListEventsQuery, useCreateEventMutation, useListCourtEventsQuery, useGetEventQuery, useDeleteDraftEventMutation, usePublishEventMutation, useFollowEventMutation, useUnfollowEventMutation, useListAnnouncementsQuery, useListNotificationsQuery, useCountUnreadNotificationsQuery, useMarkNotificationsReadMutation, useListNotificationTogglesQuery, useUpdateNotificationToggleMutation, useRegisterDeviceTokenMutation, useGetLeaderboardQuery, useGetPlayerRatingsQuery, useListRatingHistoryQuery, useGetCurrentUserQuery, useUpdateProfileMutation, useRequestRoleMutation, useSearchCitiesQuery, } = injectedRtkApi;
+export const { useSendSignInEmailMutation, useSignInWithCodeMutation, useSignInWithLinkMutation, useSignOutMutation, useListCourtsQuery, useCreateCourtMutation, useListRetiredCourtsQuery, useGetCourtQuery, useAddCourtPhotoMutation, useRemoveCourtPhotoMutation, useSuggestCourtCorrectionMutation, useListEventsQuery, useCreateEventMutation, useListCourtEventsQuery, useGetEventQuery, useDeleteDraftEventMutation, usePublishEventMutation, useFollowEventMutation, useUnfollowEventMutation, useListAnnouncementsQuery, useListNotificationsQuery, useCountUnreadNotificationsQuery, useMarkNotificationsReadMutation, useListNotificationTogglesQuery, useUpdateNotificationToggleMutation, useRegisterDeviceTokenMutation, useGetLeaderboardQuery, useGetPlayerRatingsQuery, useListRatingHistoryQuery, useGetCurrentUserQuery, useUpdateProfileMutation, useRequestRoleMutation, useSearchCitiesQuery, } = injectedRtkApi;

@@ -24,8 +24,21 @@ def upgrade() -> None:
         sa.Column("city", sa.Text(), nullable=False),
         sa.Column("state", sa.Text(), nullable=False),
         sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=True),
+        sa.Column("court_count", sa.Integer(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("website", sa.Text(), nullable=True),
+        sa.Column("hours", postgresql.JSONB(), nullable=True),
+        sa.Column("hours_note", sa.Text(), nullable=True),
+        sa.Column("amenities", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("photo_urls", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_reservable", sa.Boolean(), nullable=False),
+        sa.Column("slot_minutes", sa.Integer(), nullable=True),
+        sa.Column("price_per_slot_cents", sa.Integer(), nullable=True),
+        sa.Column("is_retired", sa.Boolean(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_courts")),
     )
+    op.create_index(op.f("ix_courts_name_id"), "courts", ["name", "id"], unique=False)
     op.create_table(
         "sign_in_challenges",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -59,6 +72,100 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
         sa.UniqueConstraint("username", name=op.f("uq_users_username")),
     )
+    op.create_table(
+        "court_blocks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("court_id", sa.Uuid(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["court_id"], ["courts.id"], name=op.f("fk_court_blocks_court_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_court_blocks")),
+    )
+    op.create_index(
+        op.f("ix_court_blocks_court_id_end_at_id"), "court_blocks", ["court_id", "end_at", "id"], unique=False
+    )
+    op.create_table(
+        "court_bookings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("court_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "confirmed",
+                "cancelled",
+                "refunded",
+                name="bookingstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("payment_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "cancellation_cause",
+            sa.Enum(
+                "user", "admin", "payment_overdue", name="cancellationcause", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        postgresql.ExcludeConstraint(
+            (sa.column("court_id"), "="),
+            (sa.text("tstzrange(start_at, end_at)"), "&&"),
+            where=sa.text("status IN ('pending', 'confirmed')"),
+            using="gist",
+            name="ex_court_bookings_overlap",
+        ),
+        sa.ForeignKeyConstraint(["court_id"], ["courts.id"], name=op.f("fk_court_bookings_court_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_court_bookings_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_court_bookings")),
+    )
+    op.create_index(
+        op.f("ix_court_bookings_court_id_end_at_id"),
+        "court_bookings",
+        ["court_id", "end_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_court_bookings_payment_due_at"),
+        "court_bookings",
+        ["payment_due_at"],
+        unique=False,
+        postgresql_where=sa.text("payment_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_court_bookings_user_id_start_at"), "court_bookings", ["user_id", "start_at"], unique=False
+    )
+    op.create_table(
+        "court_corrections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("court_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("message", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "applied", "dismissed", name="correctionstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["court_id"], ["courts.id"], name=op.f("fk_court_corrections_court_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_court_corrections_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_court_corrections")),
+    )
+    op.create_index(
+        op.f("ix_court_corrections_created_at_id"),
+        "court_corrections",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(op.f("ix_court_corrections_user_id"), "court_corrections", ["user_id"], unique=False)
     op.create_table(
         "events",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -357,6 +464,17 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_role_requests_user_id_role"), "role_requests", ["user_id", "role"], unique=True)
     op.create_table(
+        "slot_alerts",
+        sa.Column("court_id", sa.Uuid(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["court_id"], ["courts.id"], name=op.f("fk_slot_alerts_court_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_slot_alerts_user_id")),
+        sa.PrimaryKeyConstraint("court_id", "start_at", "user_id", name=op.f("pk_slot_alerts")),
+    )
+    op.create_index(op.f("ix_slot_alerts_start_at"), "slot_alerts", ["start_at"], unique=False)
+    op.create_index(op.f("ix_slot_alerts_user_id"), "slot_alerts", ["user_id"], unique=False)
+    op.create_table(
         "teams",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -567,6 +685,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_user_sessions_expires_at"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_table("teams")
+    op.drop_index(op.f("ix_slot_alerts_user_id"), table_name="slot_alerts")
+    op.drop_index(op.f("ix_slot_alerts_start_at"), table_name="slot_alerts")
+    op.drop_table("slot_alerts")
     op.drop_index(op.f("ix_role_requests_user_id_role"), table_name="role_requests")
     op.drop_index(
         op.f("ix_role_requests_created_at_id"),
@@ -615,8 +736,26 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_events_court_id"), table_name="events")
     op.drop_index(op.f("ix_events_completes_at"), table_name="events")
     op.drop_table("events")
+    op.drop_index(op.f("ix_court_corrections_user_id"), table_name="court_corrections")
+    op.drop_index(
+        op.f("ix_court_corrections_created_at_id"),
+        table_name="court_corrections",
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.drop_table("court_corrections")
+    op.drop_index(op.f("ix_court_bookings_user_id_start_at"), table_name="court_bookings")
+    op.drop_index(
+        op.f("ix_court_bookings_payment_due_at"),
+        table_name="court_bookings",
+        postgresql_where=sa.text("payment_due_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_court_bookings_court_id_end_at_id"), table_name="court_bookings")
+    op.drop_table("court_bookings")
+    op.drop_index(op.f("ix_court_blocks_court_id_end_at_id"), table_name="court_blocks")
+    op.drop_table("court_blocks")
     op.drop_table("users")
     op.drop_index(op.f("ix_sign_in_challenges_email"), table_name="sign_in_challenges")
     op.drop_index(op.f("ix_sign_in_challenges_client_hash"), table_name="sign_in_challenges")
     op.drop_table("sign_in_challenges")
+    op.drop_index(op.f("ix_courts_name_id"), table_name="courts")
     op.drop_table("courts")
