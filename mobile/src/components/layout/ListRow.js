@@ -19,6 +19,7 @@ function RowIndicator({ selected }) {
 
 export function ListRow({
   title,
+  titleLineCount = 2,
   subtitle,
   subtitleColor = 'textSecondary',
   icon,
@@ -37,7 +38,11 @@ export function ListRow({
     <>
       {icon ? <IconTile icon={icon} tone={destructive ? 'error' : tone} /> : leading}
       <View style={styles.text}>
-        <Text variant="bodyStrong" color={destructive ? 'error' : 'text'} numberOfLines={2}>
+        <Text
+          variant="bodyStrong"
+          color={destructive ? 'error' : 'text'}
+          numberOfLines={titleLineCount}
+        >
           {title}
         </Text>
         {subtitle ? (

@@ -1,3 +1,5 @@
+import { MatchDetailScreen } from './screens/MatchDetailScreen';
+
 export default {
-  screens: [],
+  screens: [{ name: 'MatchDetail', component: MatchDetailScreen, path: 'matches/:matchId' }],
 };

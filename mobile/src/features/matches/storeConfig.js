@@ -1,1 +1,3 @@
-export default {};
+export default {
+  offlineEndpoints: { getDraw: 5, getMatch: 10, getUpNext: 1 },
+};

@@ -1,3 +1,7 @@
+import { PlayerRatingScreen } from './screens/PlayerRatingScreen';
+import { RankingsScreen } from './screens/RankingsScreen';
+
 export default {
-  screens: [],
+  tabs: { Rankings: RankingsScreen },
+  screens: [{ name: 'PlayerRating', component: PlayerRatingScreen }],
 };

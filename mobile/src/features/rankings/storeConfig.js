@@ -1,1 +1,3 @@
-export default {};
+export default {
+  offlineEndpoints: { getLeaderboard: 3, getPlayerRatings: 3, listRatingHistory: 4 },
+};

@@ -1,0 +1,7 @@
+import { useGetDrawQuery } from '../../../api/generatedApi';
+import { useLiveEvent } from './useLiveEvent';
+
+export function useLiveDraw(eventId) {
+  useLiveEvent(eventId);
+  return useGetDrawQuery({ eventId });
+}
