@@ -11,6 +11,7 @@ from cutshot.integrations import Integrations
 from cutshot.integrations.file_storage import LocalFileStorage
 from dev.fakes.clock import AdjustableClock
 from dev.fakes.mail import InMemoryMailer
+from dev.fakes.payment_processor import FakePaymentProcessor
 from dev.fakes.push import RecordingPushService
 
 DEFAULT_DATABASE_URL = "postgresql://localhost/cutshot_dev"
@@ -20,6 +21,7 @@ DEFAULT_DATABASE_URL = "postgresql://localhost/cutshot_dev"
 class DevIntegrations(Integrations):
     clock: AdjustableClock
     mailer: InMemoryMailer
+    payment_processor: FakePaymentProcessor
     push_service: RecordingPushService
 
 
@@ -45,6 +47,7 @@ def create_dev_integrations(settings: Settings) -> DevIntegrations:
         clock=AdjustableClock(),
         file_storage=LocalFileStorage(settings.upload_directory),
         mailer=InMemoryMailer(),
+        payment_processor=FakePaymentProcessor(settings),
         push_service=RecordingPushService(socket_server),
         socket_server=socket_server,
     )

@@ -14,6 +14,7 @@ from cutshot.core.database import Base
 from dev.app import create_dev_app
 from dev.database import create_scratch_database
 from dev.environment import create_dev_integrations, create_dev_settings
+from dev.fakes.processor_store import SCHEMA_NAME as PROCESSOR_SCHEMA_NAME
 from tests.factories.users import create_user
 from tests.support import ApiClient, RecordingSocketClient, serve_app
 
@@ -49,15 +50,22 @@ def clock(integrations):
 
 
 @pytest.fixture
+def processor(integrations):
+    return integrations.payment_processor
+
+
+@pytest.fixture
 async def runtime(settings, integrations):
     """A Runtime on an empty database."""
     runtime = Runtime(settings, integrations)
     async with runtime.engine.begin() as connection:
         statements = [f'DELETE FROM "{table.name}"' for table in reversed(Base.metadata.sorted_tables)]
+        statements.append(f"DROP SCHEMA IF EXISTS {PROCESSOR_SCHEMA_NAME} CASCADE")
         await connection.execute(text(";".join(statements)))
     yield runtime
     await runtime.wait_for_background_tasks()
     await runtime.engine.dispose()
+    await integrations.payment_processor.close_connections()
 
 
 @pytest.fixture(scope="session")

@@ -1,5 +1,5 @@
-export declare const addTagTypes: readonly ["courts", "admin", "events", "notifications", "notificationToggles", "ratings", "me"];
-declare const injectedRtkApi: import("@reduxjs/toolkit/query").Api<typeof import("./baseQuery").baseQuery, import("@reduxjs/toolkit/query").UpdateDefinitions<{}, "courts" | "admin" | "events" | "notifications" | "notificationToggles" | "ratings" | "me", never> & import("@reduxjs/toolkit/query").EndpointDefinitions, "api", "courts" | "admin" | "events" | "notifications" | "notificationToggles" | "ratings" | "me", import("@reduxjs/toolkit/query/react").ReactApiModules>;
+export declare const addTagTypes: readonly ["payments", "cards", "agenda", "events", "registrations", "bookings", "courts", "sessions", "coaches", "admin", "notifications", "notificationToggles", "ratings", "me"];
+declare const injectedRtkApi: import("@reduxjs/toolkit/query").Api<typeof import("./baseQuery").baseQuery, import("@reduxjs/toolkit/query").UpdateDefinitions<{}, "payments" | "cards" | "agenda" | "events" | "registrations" | "bookings" | "courts" | "sessions" | "coaches" | "admin" | "notifications" | "notificationToggles" | "ratings" | "me", never> & import("@reduxjs/toolkit/query").EndpointDefinitions, "api", "payments" | "cards" | "agenda" | "events" | "registrations" | "bookings" | "courts" | "sessions" | "coaches" | "admin" | "notifications" | "notificationToggles" | "ratings" | "me", import("@reduxjs/toolkit/query/react").ReactApiModules>;
 export { injectedRtkApi as api };
 export type SendSignInEmailApiResponse = unknown;
 export type SendSignInEmailApiArg = {
@@ -15,6 +15,17 @@ export type SignInWithLinkApiArg = {
 };
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
+export type GetCheckoutApiResponse = CheckoutResponse;
+export type GetCheckoutApiArg = {
+    kind: PaymentKind;
+    purchaseId: string;
+};
+export type PayForPurchaseApiResponse = ReceiptResponse;
+export type PayForPurchaseApiArg = {
+    kind: PaymentKind;
+    purchaseId: string;
+    paymentCreate: PaymentCreate;
+};
 export type ListCourtsApiResponse = PageCourtResponse;
 export type ListCourtsApiArg = {
     cursor?: string | null;
@@ -122,6 +133,28 @@ export type RegisterDeviceTokenApiResponse = unknown;
 export type RegisterDeviceTokenApiArg = {
     deviceTokenCreate: DeviceTokenCreate;
 };
+export type GetPaymentAvailabilityApiResponse = 
+/** status 200 Successful Response */ PaymentAvailabilityResponse;
+export type GetPaymentAvailabilityApiArg = void;
+export type ListPaymentsApiResponse = PageReceiptResponse;
+export type ListPaymentsApiArg = {
+    cursor?: string | null;
+    limit?: number;
+};
+export type ListSavedCardsApiResponse = SavedCardResponse[];
+export type ListSavedCardsApiArg = void;
+export type SaveCardApiResponse = SavedCardResponse;
+export type SaveCardApiArg = {
+    savedCardCreate: SavedCardCreate;
+};
+export type SetDefaultCardApiResponse = unknown;
+export type SetDefaultCardApiArg = {
+    cardId: string;
+};
+export type RemoveSavedCardApiResponse = unknown;
+export type RemoveSavedCardApiArg = {
+    cardId: string;
+};
 export type GetLeaderboardApiResponse = LeaderboardPage;
 export type GetLeaderboardApiArg = {
     division: Division;
@@ -202,7 +235,43 @@ export type CodeSignIn = {
 export type LinkSignIn = {
     token: string;
 };
+export type PurchaseStatus = 'owed' | 'confirmed' | 'closed';
 export type Surface = 'sand' | 'indoor' | 'grass';
+export type PaymentKind = 'event' | 'court' | 'coaching';
+export type ReceiptStatus = 'paid' | 'refund_pending' | 'refunded';
+export type ReceiptResponse = {
+    id: string;
+    number: string;
+    kind: PaymentKind;
+    status: ReceiptStatus;
+    title: string;
+    itemLabel: string;
+    link: string;
+    amountCents: number;
+    cardBrand: string | null;
+    cardLastDigits: string | null;
+    paidAt: string;
+    refundedAt: string | null;
+};
+export type CheckoutResponse = {
+    status: PurchaseStatus;
+    title: string;
+    lines: string[];
+    surface: Surface | null;
+    sourceId: string;
+    itemLabel: string;
+    amountCents: number;
+    timeZone: string;
+    paymentDueAt: string | null;
+    refundDeadline: string | null;
+    link: string;
+    receipt: ReceiptResponse | null;
+};
+export type PaymentCreate = {
+    paymentMethodId?: string | null;
+    savedCardId?: string | null;
+    savesCard?: boolean;
+};
 export type WeeklyHours = {
     mon?: string[] | null;
     tue?: string[] | null;
@@ -449,6 +518,24 @@ export type DeviceTokenCreate = {
     token: string;
     platform: DevicePlatform;
 };
+export type PaymentAvailabilityResponse = {
+    isAvailable: boolean;
+};
+export type PageReceiptResponse = {
+    items: ReceiptResponse[];
+    nextCursor: string | null;
+};
+export type SavedCardResponse = {
+    id: string;
+    brand: string;
+    lastDigits: string;
+    expiryMonth: number;
+    expiryYear: number;
+    isDefault: boolean;
+};
+export type SavedCardCreate = {
+    paymentMethodId: string;
+};
 export type LeaderboardRow = {
     rank: number;
     user: UserSummary;
@@ -494,4 +581,4 @@ export type RoleRequestCreate = {
     role: 'organizer' | 'coach';
     note?: string;
 };
-export declare const useSendSignInEmailMutation: any, useSignInWithCodeMutation: any, useSignInWithLinkMutation: any, useSignOutMutation: any, useListCourtsQuery: any, useCreateCourtMutation: any, useListRetiredCourtsQuery: any, useGetCourtQuery: any, useAddCourtPhotoMutation: any, useRemoveCourtPhotoMutation: any, useSuggestCourtCorrectionMutation: any, useListEventsQuery: any, useCreateEventMutation: any, useListCourtEventsQuery: any, useGetEventQuery: any, useDeleteDraftEventMutation: any, usePublishEventMutation: any, useFollowEventMutation: any, useUnfollowEventMutation: any, useListAnnouncementsQuery: any, useListNotificationsQuery: any, useCountUnreadNotificationsQuery: any, useMarkNotificationsReadMutation: any, useListNotificationTogglesQuery: any, useUpdateNotificationToggleMutation: any, useRegisterDeviceTokenMutation: any, useGetLeaderboardQuery: any, useGetPlayerRatingsQuery: any, useListRatingHistoryQuery: any, useGetCurrentUserQuery: any, useUpdateProfileMutation: any, useRequestRoleMutation: any, useSearchCitiesQuery: any;
+export declare const useSendSignInEmailMutation: any, useSignInWithCodeMutation: any, useSignInWithLinkMutation: any, useSignOutMutation: any, useGetCheckoutQuery: any, usePayForPurchaseMutation: any, useListCourtsQuery: any, useCreateCourtMutation: any, useListRetiredCourtsQuery: any, useGetCourtQuery: any, useAddCourtPhotoMutation: any, useRemoveCourtPhotoMutation: any, useSuggestCourtCorrectionMutation: any, useListEventsQuery: any, useCreateEventMutation: any, useListCourtEventsQuery: any, useGetEventQuery: any, useDeleteDraftEventMutation: any, usePublishEventMutation: any, useFollowEventMutation: any, useUnfollowEventMutation: any, useListAnnouncementsQuery: any, useListNotificationsQuery: any, useCountUnreadNotificationsQuery: any, useMarkNotificationsReadMutation: any, useListNotificationTogglesQuery: any, useUpdateNotificationToggleMutation: any, useRegisterDeviceTokenMutation: any, useGetPaymentAvailabilityQuery: any, useListPaymentsQuery: any, useListSavedCardsQuery: any, useSaveCardMutation: any, useSetDefaultCardMutation: any, useRemoveSavedCardMutation: any, useGetLeaderboardQuery: any, useGetPlayerRatingsQuery: any, useListRatingHistoryQuery: any, useGetCurrentUserQuery: any, useUpdateProfileMutation: any, useRequestRoleMutation: any, useSearchCitiesQuery: any;

@@ -1,8 +1,15 @@
 import { baseApi as api } from './baseApi';
 export const addTagTypes = [
-    'courts',
-    'admin',
+    'payments',
+    'cards',
+    'agenda',
     'events',
+    'registrations',
+    'bookings',
+    'courts',
+    'sessions',
+    'coaches',
+    'admin',
     'notifications',
     'notificationToggles',
     'ratings',
@@ -33,6 +40,30 @@ const injectedRtkApi = api
         signOut: build.mutation({
             query: () => ({ url: `/api/auth/session`, method: 'DELETE' }),
             invalidatesTags: [],
+        }),
+        getCheckout: build.query({
+            query: (queryArg) => ({
+                url: `/api/checkout/${encodeURIComponent(String(queryArg.kind))}/${encodeURIComponent(String(queryArg.purchaseId))}`,
+            }),
+            providesTags: ['payments'],
+        }),
+        payForPurchase: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/checkout/${encodeURIComponent(String(queryArg.kind))}/${encodeURIComponent(String(queryArg.purchaseId))}/payment`,
+                method: 'POST',
+                body: queryArg.paymentCreate,
+            }),
+            invalidatesTags: [
+                'payments',
+                'cards',
+                'agenda',
+                'events',
+                'registrations',
+                'bookings',
+                'courts',
+                'sessions',
+                'coaches',
+            ],
         }),
         listCourts: build.query({
             query: (queryArg) => ({
@@ -208,6 +239,46 @@ const injectedRtkApi = api
             }),
             invalidatesTags: [],
         }),
+        getPaymentAvailability: build.query({
+            query: () => ({ url: `/api/payments/availability` }),
+            providesTags: [],
+        }),
+        listPayments: build.query({
+            query: (queryArg) => ({
+                url: `/api/payments`,
+                params: {
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ['payments'],
+        }),
+        listSavedCards: build.query({
+            query: () => ({ url: `/api/cards` }),
+            providesTags: ['cards'],
+        }),
+        saveCard: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/cards`,
+                method: 'POST',
+                body: queryArg.savedCardCreate,
+            }),
+            invalidatesTags: ['cards'],
+        }),
+        setDefaultCard: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/cards/${encodeURIComponent(String(queryArg.cardId))}/default`,
+                method: 'PUT',
+            }),
+            invalidatesTags: ['cards'],
+        }),
+        removeSavedCard: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/cards/${encodeURIComponent(String(queryArg.cardId))}`,
+                method: 'DELETE',
+            }),
+            invalidatesTags: ['cards'],
+        }),
         getLeaderboard: build.query({
             query: (queryArg) => ({
                 url: `/api/rankings/${encodeURIComponent(String(queryArg.division))}`,
@@ -267,4 +338,4 @@ const injectedRtkApi = api
     overrideExisting: false,
 });
 export { injectedRtkApi as api };
-export const { useSendSignInEmailMutation, useSignInWithCodeMutation, useSignInWithLinkMutation, useSignOutMutation, useListCourtsQuery, useCreateCourtMutation, useListRetiredCourtsQuery, useGetCourtQuery, useAddCourtPhotoMutation, useRemoveCourtPhotoMutation, useSuggestCourtCorrectionMutation, useListEventsQuery, useCreateEventMutation, useListCourtEventsQuery, useGetEventQuery, useDeleteDraftEventMutation, usePublishEventMutation, useFollowEventMutation, useUnfollowEventMutation, useListAnnouncementsQuery, useListNotificationsQuery, useCountUnreadNotificationsQuery, useMarkNotificationsReadMutation, useListNotificationTogglesQuery, useUpdateNotificationToggleMutation, useRegisterDeviceTokenMutation, useGetLeaderboardQuery, useGetPlayerRatingsQuery, useListRatingHistoryQuery, useGetCurrentUserQuery, useUpdateProfileMutation, useRequestRoleMutation, useSearchCitiesQuery, } = injectedRtkApi;
+export const { useSendSignInEmailMutation, useSignInWithCodeMutation, useSignInWithLinkMutation, useSignOutMutation, useGetCheckoutQuery, usePayForPurchaseMutation, useListCourtsQuery, useCreateCourtMutation, useListRetiredCourtsQuery, useGetCourtQuery, useAddCourtPhotoMutation, useRemoveCourtPhotoMutation, useSuggestCourtCorrectionMutation, useListEventsQuery, useCreateEventMutation, useListCourtEventsQuery, useGetEventQuery, useDeleteDraftEventMutation, usePublishEventMutation, useFollowEventMutation, useUnfollowEventMutation, useListAnnouncementsQuery, useListNotificationsQuery, useCountUnreadNotificationsQuery, useMarkNotificationsReadMutation, useListNotificationTogglesQuery, useUpdateNotificationToggleMutation, useRegisterDeviceTokenMutation, useGetPaymentAvailabilityQuery, useListPaymentsQuery, useListSavedCardsQuery, useSaveCardMutation, useSetDefaultCardMutation, useRemoveSavedCardMutation, useGetLeaderboardQuery, useGetPlayerRatingsQuery, useListRatingHistoryQuery, useGetCurrentUserQuery, useUpdateProfileMutation, useRequestRoleMutation, useSearchCitiesQuery, } = injectedRtkApi;

@@ -5,6 +5,7 @@ import socketio
 from cutshot.core.clock import Clock
 from cutshot.integrations.file_storage import FileStorage
 from cutshot.integrations.mail import Mailer
+from cutshot.integrations.payment_processor import PaymentProcessor
 from cutshot.integrations.push import PushService
 
 
@@ -15,5 +16,7 @@ class Integrations:
     clock: Clock
     file_storage: FileStorage
     mailer: Mailer
+    # Without one, only free and in-person payment are offered.
+    payment_processor: PaymentProcessor | None = None
     push_service: PushService
     socket_server: socketio.AsyncServer

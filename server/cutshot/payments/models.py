@@ -2,10 +2,11 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ColumnElement, ForeignKey, Index, and_, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from cutshot.core.database import Base, UuidPrimaryKey
+from cutshot.integrations.payment_processor import DeclineReason
 
 
 class PaymentKind(StrEnum):
@@ -15,6 +16,7 @@ class PaymentKind(StrEnum):
 
 
 class PaymentStatus(StrEnum):
+    # An attempt is recorded, and its outcome is not known yet.
     PENDING = "pending"
     SUCCEEDED = "succeeded"
     FAILED = "failed"
@@ -22,14 +24,75 @@ class PaymentStatus(StrEnum):
 
 
 class Payment(Base):
+    """One intent of the processor. It is charged at most once, however many attempts it takes."""
+
     __tablename__ = "payments"
+    __table_args__ = (
+        Index(None, "purchase_id", unique=True, postgresql_where=text("released_at IS NULL")),
+        Index(None, "user_id", "paid_at", "id"),
+        Index(None, "payee_id", "source_id"),
+        Index(None, "process_at", postgresql_where=text("process_at IS NOT NULL")),
+    )
 
     id: Mapped[UuidPrimaryKey]
-    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
+    # Null once the payer's account is deleted.
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     kind: Mapped[PaymentKind]
     # The id of the registration, court booking or coach session, according to `kind`.
-    purchase_id: Mapped[UUID] = mapped_column(index=True)
+    purchase_id: Mapped[UUID]
     amount_cents: Mapped[int]
     status: Mapped[PaymentStatus]
     processor_ref: Mapped[str | None]
     created_at: Mapped[datetime]
+
+    # The latest attempt. Its number is part of the confirmation's idempotency key.
+    attempt_number: Mapped[int] = mapped_column(default=1)
+    payment_method_id: Mapped[str] = mapped_column(default="")
+    is_off_session: Mapped[bool] = mapped_column(default=False)
+    decline_reason: Mapped[DeclineReason | None]
+    card_brand: Mapped[str | None]
+    card_last_digits: Mapped[str | None]
+
+    # Copied from the purchase when the charge succeeds.
+    paid_at: Mapped[datetime | None]
+    title: Mapped[str] = mapped_column(default="")
+    item_label: Mapped[str] = mapped_column(default="")
+    link: Mapped[str] = mapped_column(default="")
+    payee_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    source_id: Mapped[UUID | None] = mapped_column(index=True)
+
+    # Set when the purchase no longer owes this payment: its intent is cancelled, or its charge refunded.
+    released_at: Mapped[datetime | None]
+    refunded_at: Mapped[datetime | None]
+    # When a job next calls the processor for this payment; null when no call is outstanding.
+    process_at: Mapped[datetime | None]
+
+
+IS_COLLECTED: ColumnElement[bool] = and_(
+    Payment.status == PaymentStatus.SUCCEEDED, Payment.released_at.is_(None)
+)
+
+
+class SavedCard(Base):
+    __tablename__ = "saved_cards"
+    __table_args__ = (Index(None, "user_id", "fingerprint", unique=True),)
+
+    id: Mapped[UuidPrimaryKey]
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    payment_method_id: Mapped[str]
+    fingerprint: Mapped[str]
+    brand: Mapped[str]
+    last_digits: Mapped[str]
+    expiry_month: Mapped[int]
+    expiry_year: Mapped[int]
+    is_default: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[datetime]
+
+
+class RemovedCard(Base):
+    """A payment method that a job has yet to detach at the processor."""
+
+    __tablename__ = "removed_cards"
+
+    id: Mapped[UuidPrimaryKey]
+    payment_method_id: Mapped[str]

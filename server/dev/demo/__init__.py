@@ -47,3 +47,4 @@ async def load_demo_data(settings: Settings) -> None:
     finally:
         await runtime.wait_for_background_tasks()
         await runtime.engine.dispose()
+        await integrations.payment_processor.close_connections()

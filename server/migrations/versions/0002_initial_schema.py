@@ -40,6 +40,12 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_courts_name_id"), "courts", ["name", "id"], unique=False)
     op.create_table(
+        "removed_cards",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("payment_method_id", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_removed_cards")),
+    )
+    op.create_table(
         "sign_in_challenges",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -379,11 +385,57 @@ def upgrade() -> None:
         ),
         sa.Column("processor_ref", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_number", sa.Integer(), nullable=False),
+        sa.Column("payment_method_id", sa.Text(), nullable=False),
+        sa.Column("is_off_session", sa.Boolean(), nullable=False),
+        sa.Column(
+            "decline_reason",
+            sa.Enum(
+                "card_declined",
+                "authentication_required",
+                "invalid_payment_method",
+                name="declinereason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("card_brand", sa.Text(), nullable=True),
+        sa.Column("card_last_digits", sa.Text(), nullable=True),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("item_label", sa.Text(), nullable=False),
+        sa.Column("link", sa.Text(), nullable=False),
+        sa.Column("payee_id", sa.Uuid(), nullable=True),
+        sa.Column("source_id", sa.Uuid(), nullable=True),
+        sa.Column("released_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("refunded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("process_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["payee_id"], ["users.id"], name=op.f("fk_payments_payee_id")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_payments_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
     )
-    op.create_index(op.f("ix_payments_purchase_id"), "payments", ["purchase_id"], unique=False)
-    op.create_index(op.f("ix_payments_user_id"), "payments", ["user_id"], unique=False)
+    op.create_index(
+        op.f("ix_payments_payee_id_source_id"), "payments", ["payee_id", "source_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_payments_process_at"),
+        "payments",
+        ["process_at"],
+        unique=False,
+        postgresql_where=sa.text("process_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_payments_purchase_id"),
+        "payments",
+        ["purchase_id"],
+        unique=True,
+        postgresql_where=sa.text("released_at IS NULL"),
+    )
+    op.create_index(op.f("ix_payments_source_id"), "payments", ["source_id"], unique=False)
+    op.create_index(
+        op.f("ix_payments_user_id_paid_at_id"), "payments", ["user_id", "paid_at", "id"], unique=False
+    )
     op.create_table(
         "rating_history",
         sa.Column(
@@ -463,6 +515,24 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_index(op.f("ix_role_requests_user_id_role"), "role_requests", ["user_id", "role"], unique=True)
+    op.create_table(
+        "saved_cards",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("payment_method_id", sa.Text(), nullable=False),
+        sa.Column("fingerprint", sa.Text(), nullable=False),
+        sa.Column("brand", sa.Text(), nullable=False),
+        sa.Column("last_digits", sa.Text(), nullable=False),
+        sa.Column("expiry_month", sa.Integer(), nullable=False),
+        sa.Column("expiry_year", sa.Integer(), nullable=False),
+        sa.Column("is_default", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_saved_cards_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_cards")),
+    )
+    op.create_index(
+        op.f("ix_saved_cards_user_id_fingerprint"), "saved_cards", ["user_id", "fingerprint"], unique=True
+    )
     op.create_table(
         "slot_alerts",
         sa.Column("court_id", sa.Uuid(), nullable=False),
@@ -688,6 +758,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_slot_alerts_user_id"), table_name="slot_alerts")
     op.drop_index(op.f("ix_slot_alerts_start_at"), table_name="slot_alerts")
     op.drop_table("slot_alerts")
+    op.drop_index(op.f("ix_saved_cards_user_id_fingerprint"), table_name="saved_cards")
+    op.drop_table("saved_cards")
     op.drop_index(op.f("ix_role_requests_user_id_role"), table_name="role_requests")
     op.drop_index(
         op.f("ix_role_requests_created_at_id"),
@@ -702,8 +774,19 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_rating_history_user_id_division_sequence"), table_name="rating_history")
     op.drop_index(op.f("ix_rating_history_match_id"), table_name="rating_history")
     op.drop_table("rating_history")
-    op.drop_index(op.f("ix_payments_user_id"), table_name="payments")
-    op.drop_index(op.f("ix_payments_purchase_id"), table_name="payments")
+    op.drop_index(op.f("ix_payments_user_id_paid_at_id"), table_name="payments")
+    op.drop_index(op.f("ix_payments_source_id"), table_name="payments")
+    op.drop_index(
+        op.f("ix_payments_purchase_id"),
+        table_name="payments",
+        postgresql_where=sa.text("released_at IS NULL"),
+    )
+    op.drop_index(
+        op.f("ix_payments_process_at"),
+        table_name="payments",
+        postgresql_where=sa.text("process_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_payments_payee_id_source_id"), table_name="payments")
     op.drop_table("payments")
     op.drop_index(op.f("ix_notifications_user_id_id"), table_name="notifications")
     op.drop_index(
@@ -757,5 +840,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sign_in_challenges_email"), table_name="sign_in_challenges")
     op.drop_index(op.f("ix_sign_in_challenges_client_hash"), table_name="sign_in_challenges")
     op.drop_table("sign_in_challenges")
+    op.drop_table("removed_cards")
     op.drop_index(op.f("ix_courts_name_id"), table_name="courts")
     op.drop_table("courts")
