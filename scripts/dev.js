@@ -1,4 +1,5 @@
 // Usage: npm run dev -- [--empty] [--no-phone]
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import net from 'node:net';
 import { parseArgs } from 'node:util';
@@ -65,6 +66,12 @@ async function requireFreePort({ port, portVariable }) {
   await once(listener.close(), 'close');
 }
 
+// concurrently forwards Ctrl-C. In the terminal's process group a server would receive SIGINT twice,
+// and uvicorn would skip its shutdown.
+function spawnDetached(command, spawnOptions) {
+  return spawn(command, { ...spawnOptions, shell: true, detached: true });
+}
+
 await Promise.all(servers.map(requireFreePort));
 runPythonModule(['dev', 'prepare', ...(options.empty ? ['--empty'] : [])], databaseUrl);
 
@@ -74,5 +81,8 @@ for (const { name, address } of servers) {
 }
 console.log();
 
-const { result } = concurrently(servers, { killOthersOn: ['failure', 'success'] });
+const { result } = concurrently(servers, {
+  killOthersOn: ['failure', 'success'],
+  spawn: spawnDetached,
+});
 await result.catch(() => process.exit(1));
