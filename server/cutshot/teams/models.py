@@ -32,3 +32,7 @@ class TeamMember(Base):
     status: Mapped[MemberStatus]
     is_captain: Mapped[bool] = mapped_column(default=False)
     joined_at: Mapped[datetime]
+
+    @property
+    def is_confirmed(self) -> bool:
+        return self.status == MemberStatus.CONFIRMED
