@@ -6,6 +6,7 @@ from uuid import UUID
 from cutshot.context import Context
 from cutshot.payments.models import PaymentKind
 from cutshot.payments.purchases import Purchase
+from cutshot.registrations import purchases as registration_purchases
 
 
 class PurchaseHandler(Protocol):
@@ -24,7 +25,7 @@ class AutomaticChargeHandler(Protocol):
 
 
 PURCHASE_HANDLERS: dict[PaymentKind, PurchaseHandler] = {
-    # PaymentKind.EVENT
+    PaymentKind.EVENT: registration_purchases,
     #
     # PaymentKind.COURT
     #

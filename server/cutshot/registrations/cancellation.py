@@ -40,7 +40,7 @@ async def get_refund_cents(context: Context, event: Event, registration: Registr
 async def cancel_registration(
     context: Context, event: Event, registration: Registration, user: User, expected_refund_cents: int = 0
 ) -> None:
-    """Cancel under the refund rules. A drawn registration stays confirmed: the caller withdraws it."""
+    """Cancel under the refund rules. If the registration is drawn, the caller then forfeits its matches."""
     await require_manager(context, registration, user)
     require_running_event(event)
     require_status(registration, *ACTIVE_STATUSES)
@@ -50,17 +50,15 @@ async def cancel_registration(
         raise errors.RefundAmountChangedError(
             f"refund_cents={refund_cents} is below expected_refund_cents={expected_refund_cents}"
         )
-    if registration.is_drawn:
-        if refund_cents > 0:
-            await payments.request_refunds(context, PaymentKind.EVENT, [registration.id])
-        return
     content = notices.build_update(event, "Entry cancelled", f"Your entry in {event.name} was cancelled.")
     await notices.notify_registrations(context, [(registration, content)], excluded_id=user.id)
     await close_registrations(context, [registration], refunds_payments=refund_cents > 0)
     await record_change(context, event)
 
 
-async def withdraw_registration(context: Context, event: Event, registration: Registration, actor: User) -> None:
+async def withdraw_registration(
+    context: Context, event: Event, registration: Registration, actor: User
+) -> None:
     if actor.id != event.organizer_id:
         await require_manager(context, registration, actor)
     require_status(registration, RegistrationStatus.CONFIRMED)

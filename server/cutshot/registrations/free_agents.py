@@ -53,7 +53,9 @@ async def add_free_agent(context: Context, user: User, event_id: UUID, note: str
     if not event.registers_teams:
         raise IndividualEventError(f"event_id={event.id} registers individuals and has no free agents")
     await require_unregistered(context, event, [user.id], user)
-    await context.session.merge(FreeAgent(event_id=event.id, user_id=user.id, note=note, created_at=context.now))
+    await context.session.merge(
+        FreeAgent(event_id=event.id, user_id=user.id, note=note, created_at=context.now)
+    )
     mark_event_changed(context, event)
 
 

@@ -9,7 +9,9 @@ MAX_ROW_COUNT = 256
 MAX_NAME_LENGTH = 60
 
 # Matches "1.", "2)", "(3)", "#4", "5 -" and bullets, but not the start of "3.5 Stars" or "4 Play".
-LIST_MARKER = re.compile(r"^(?:\(?\d{1,3}[.):](?!\d)|#\d{1,3}\b[.):]?|\d{1,3} [-–—] |[•◦▪●·‣]|[-–—*+](?= |$))")
+LIST_MARKER = re.compile(
+    r"^(?:\(?\d{1,3}[.):](?!\d)|#\d{1,3}\b[.):]?|\d{1,3} [-–—] |[•◦▪●·‣]|[-–—*+](?= |$))"
+)
 # Spreadsheet cells that are not part of a name: row numbers, phone numbers, amounts and email addresses.
 NON_NAME_CELL = re.compile(r"[\d\s#$()+.,-]+|\S+@\S+\.\S+")
 ZERO_WIDTH_CHARACTERS = re.compile("[\u200b\u2060\ufeff]")

@@ -33,7 +33,9 @@ async def resolve_lineup(
     return user_ids
 
 
-async def require_unregistered(context: Context, event: Event, user_ids: Collection[UUID], actor: User) -> None:
+async def require_unregistered(
+    context: Context, event: Event, user_ids: Collection[UUID], actor: User
+) -> None:
     player = await context.session.scalar(
         select(User)
         .join(LineupMember)

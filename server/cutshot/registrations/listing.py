@@ -53,7 +53,9 @@ async def list_entries(context: Context, event: Event, page: PageRequest) -> Pag
 async def find_matching_ids(context: Context, event: Event, search: str) -> list[UUID]:
     """Match each word of `search` in the names of an entry and its players, ignoring case and accents."""
     words = normalize_for_search(search).split()
-    rows = await context.session.execute(select_named_registrations().where(Registration.event_id == event.id))
+    rows = await context.session.execute(
+        select_named_registrations().where(Registration.event_id == event.id)
+    )
     matching_ids = []
     for entry in await responses.build_entries(context, event, rows.all()):
         names = [entry.name, *(f"{player.display_name} {player.username or ''}" for player in entry.players)]

@@ -63,9 +63,9 @@ async def approve_registration(
 
 
 async def refund_registration(context: Context, event: Event, registration: Registration) -> None:
-    """Refund in full and remove the registration. One that results refer to keeps its status."""
+    """Refund in full and remove the registration. In a completed event it keeps its status and rank."""
     is_active = registration.status in ACTIVE_STATUSES
-    if registration.is_drawn or (is_active and event.status not in RUNNING_STATUSES):
+    if is_active and event.status not in RUNNING_STATUSES:
         await payments.request_refunds(context, PaymentKind.EVENT, [registration.id])
     elif registration.status != RegistrationStatus.REFUNDED:
         if is_active:

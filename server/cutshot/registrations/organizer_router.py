@@ -86,7 +86,9 @@ async def refund_registration(context: ContextDep, user: CurrentUser, registrati
 
 
 @router.post("/registrations/{registration_id}/waitlisting", status_code=204, tags=["events", "payouts"])
-async def move_registration_to_waitlist(context: ContextDep, user: CurrentUser, registration_id: UUID) -> None:
+async def move_registration_to_waitlist(
+    context: ContextDep, user: CurrentUser, registration_id: UUID
+) -> None:
     event, registration = await lock_organized_registration(context, registration_id, user)
     await organizer_actions.move_to_waitlist(context, event, registration)
 

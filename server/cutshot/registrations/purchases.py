@@ -4,7 +4,7 @@ from uuid import UUID
 
 from cutshot.context import Context
 from cutshot.core.formatting import format_date_time
-from cutshot.payments.purchases import Purchase, PurchaseLine, PurchaseStatus
+from cutshot.payments.purchases import Purchase, PurchaseStatus
 from cutshot.registrations import notices
 from cutshot.registrations.models import RegistrationStatus
 from cutshot.registrations.transitions import set_status
@@ -19,13 +19,10 @@ PURCHASE_STATUSES = {
 
 async def lock_purchase(context: Context, purchase_id: UUID) -> Purchase:
     event, registration = await lock_registration(context, purchase_id)
-    lines = [
-        PurchaseLine("calendar-blank-outline", format_date_time(event.start_at, event.time_zone)),
-        PurchaseLine("map-marker-outline", event.venue_text),
-    ]
+    lines = [format_date_time(event.start_at, event.time_zone), event.venue_text]
     if registration.team_id:
         team = await get_team_or_raise(context, registration.team_id)
-        lines.append(PurchaseLine("account-group-outline", team.name))
+        lines.append(team.name)
     return Purchase(
         user_id=registration.user_id,
         status=PURCHASE_STATUSES.get(registration.status, PurchaseStatus.CLOSED),

@@ -42,7 +42,9 @@ def select_named_registrations() -> Select[Registration, str]:
 async def list_registrations(
     context: Context, event_id: UUID, statuses: Collection[RegistrationStatus]
 ) -> list[Registration]:
-    statement = select(Registration).where(Registration.event_id == event_id, Registration.status.in_(statuses))
+    statement = select(Registration).where(
+        Registration.event_id == event_id, Registration.status.in_(statuses)
+    )
     return list(await context.session.scalars(statement.order_by(Registration.sequence)))
 
 

@@ -39,7 +39,9 @@ async def get_players(context: Context, registration_ids: list[UUID]) -> dict[UU
     return players
 
 
-def build_entry(event: Event, registration: Registration, name: str, players: list[UserSummary]) -> EntryResponse:
+def build_entry(
+    event: Event, registration: Registration, name: str, players: list[UserSummary]
+) -> EntryResponse:
     is_active_team = registration.team_id is not None and registration.status in ACTIVE_STATUSES
     return EntryResponse(
         id=registration.id,
@@ -98,7 +100,9 @@ async def build_registrations(
     context: Context, event: Event, rows: RegistrationRows
 ) -> list[RegistrationResponse]:
     entries = await build_entries(context, event, rows)
-    paid_amounts = await payments.get_paid_amounts(context, PaymentKind.EVENT, [entry.id for entry in entries])
+    paid_amounts = await payments.get_paid_amounts(
+        context, PaymentKind.EVENT, [entry.id for entry in entries]
+    )
     return [
         build_registration(entry, row.Registration, row.waitlist_position, paid_amounts.get(entry.id, 0))
         for entry, row in zip(entries, rows, strict=True)
@@ -107,6 +111,8 @@ async def build_registrations(
 
 async def build_registration_response(context: Context, registration: Registration) -> RegistrationResponse:
     event = await context.session.get_one(Event, registration.event_id)
-    rows = await context.session.execute(select_registration_rows(event).where(Registration.id == registration.id))
+    rows = await context.session.execute(
+        select_registration_rows(event).where(Registration.id == registration.id)
+    )
     [response] = await build_registrations(context, event, rows.all())
     return response

@@ -40,7 +40,9 @@ async def create_registration(
     return await build_registration_response(context, registration)
 
 
-@router.post("/registrations/{registration_id}/cancellation", tags=["events", "agenda", "payments", "matches"])
+@router.post(
+    "/registrations/{registration_id}/cancellation", tags=["events", "agenda", "payments", "matches"]
+)
 async def cancel_registration(
     context: ContextDep, user: CurrentUser, registration_id: UUID, body: schemas.CancellationRequest
 ) -> schemas.RegistrationResponse:
@@ -74,7 +76,9 @@ async def update_auto_charge(
 async def list_free_agents(
     context: ContextDep, user: CurrentUser, event_id: UUID, page: PageRequestDep
 ) -> Page[schemas.FreeAgentResponse]:
-    return await free_agents.list_free_agents(context, await get_event_or_raise(context, event_id, user), page)
+    return await free_agents.list_free_agents(
+        context, await get_event_or_raise(context, event_id, user), page
+    )
 
 
 @router.put("/events/{event_id}/free-agents/me", status_code=204)

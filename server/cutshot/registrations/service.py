@@ -53,7 +53,9 @@ async def resolve_player_ids(
     return await lineups.resolve_lineup(context, event, team, lineup_ids)
 
 
-async def assign_initial_status(context: Context, event: Event, registration: Registration, user: User) -> None:
+async def assign_initial_status(
+    context: Context, event: Event, registration: Registration, user: User
+) -> None:
     if await get_remaining_capacity(context, event) == 0:
         registration.status = RegistrationStatus.WAITLISTED
     elif registration.requires_in_app_payment:

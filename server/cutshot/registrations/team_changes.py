@@ -43,7 +43,9 @@ async def disband_team(context: Context, captain: User, team_id: UUID) -> None:
         )
     )
     if event_name is not None:
-        raise TeamHasRegistrationsError(f"team_id={team.id} has an active registration", event_name=event_name)
+        raise TeamHasRegistrationsError(
+            f"team_id={team.id} has an active registration", event_name=event_name
+        )
     await roster.disband_team(context, team, captain)
 
 

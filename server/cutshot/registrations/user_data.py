@@ -1,5 +1,7 @@
 """The part of account deletion that concerns teams and registrations."""
 
+from uuid import UUID
+
 from sqlalchemy import delete, select
 
 from cutshot.context import Context
@@ -20,28 +22,26 @@ from cutshot.teams.models import TeamMember
 from cutshot.teams.service import lock_team
 from cutshot.users.models import User
 from cutshot.users.service import get_user_or_raise
-from uuid import UUID
 
 
 async def cancel_future_registrations(context: Context, user: User) -> list[UUID]:
-    """Return the ids of the cancelled registrations that are in a draw."""
+    """Return the ids of the affected events."""
     statement = CURRENT_REGISTRATION_IDS.where(
         Registration.user_id == user.id,
         Registration.withdrawn_at.is_(None),
         (Event.start_at > context.now) | (Registration.status != RegistrationStatus.CONFIRMED),
     )
-    drawn_ids = []
+    event_ids = []
     for registration_id in await context.session.scalars(statement):
         event, registration = await lock_registration(context, registration_id)
         if registration.status in ACTIVE_STATUSES:
             await cancel_registration(context, event, registration, user)
-        if registration.is_drawn:
-            drawn_ids.append(registration.id)
-    return drawn_ids
+            event_ids.append(event.id)
+    return event_ids
 
 
 async def remove_user_data(context: Context, user_id: UUID) -> list[UUID]:
-    """Return the ids of the user's drawn future registrations, which the caller must withdraw."""
+    """Return the ids of the events that lost a registration, so that the caller can update their draws."""
     user = await get_user_or_raise(context, user_id)
     team_ids = select(TeamMember.team_id).filter_by(user_id=user.id).order_by(TeamMember.team_id)
     teams = [await lock_team(context, team_id) for team_id in await context.session.scalars(team_ids)]
@@ -49,10 +49,10 @@ async def remove_user_data(context: Context, user_id: UUID) -> list[UUID]:
         await roster.remove_deleted_user(context, team, user)
         await detach_former_member(context, team, user)
     # The user is now the payer only of individual registrations and of teams with no other member.
-    drawn_ids = await cancel_future_registrations(context, user)
+    event_ids = await cancel_future_registrations(context, user)
     await context.session.execute(delete(FreeAgent).filter_by(user_id=user.id))
     await mark_player_events_changed(context, user.id)
-    return drawn_ids
+    return event_ids
 
 
 async def mark_player_events_changed(context: Context, user_id: UUID) -> None:
