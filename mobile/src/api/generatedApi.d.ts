@@ -1,5 +1,5 @@
-export declare const addTagTypes: readonly ["payments", "cards", "agenda", "events", "registrations", "bookings", "courts", "sessions", "coaches", "admin", "notifications", "notificationToggles", "ratings", "me"];
-declare const injectedRtkApi: import("@reduxjs/toolkit/query").Api<typeof import("./baseQuery").baseQuery, import("@reduxjs/toolkit/query").UpdateDefinitions<{}, "payments" | "cards" | "agenda" | "events" | "registrations" | "bookings" | "courts" | "sessions" | "coaches" | "admin" | "notifications" | "notificationToggles" | "ratings" | "me", never> & import("@reduxjs/toolkit/query").EndpointDefinitions, "api", "payments" | "cards" | "agenda" | "events" | "registrations" | "bookings" | "courts" | "sessions" | "coaches" | "admin" | "notifications" | "notificationToggles" | "ratings" | "me", import("@reduxjs/toolkit/query/react").ReactApiModules>;
+export declare const addTagTypes: readonly ["payments", "cards", "agenda", "events", "registrations", "bookings", "courts", "sessions", "coaches", "admin", "notifications", "notificationToggles", "ratings", "payouts", "teams", "matches", "me"];
+declare const injectedRtkApi: import("@reduxjs/toolkit/query").Api<typeof import("./baseQuery").baseQuery, import("@reduxjs/toolkit/query").UpdateDefinitions<{}, "payments" | "cards" | "agenda" | "events" | "registrations" | "bookings" | "courts" | "sessions" | "coaches" | "admin" | "notifications" | "notificationToggles" | "ratings" | "payouts" | "teams" | "matches" | "me", never> & import("@reduxjs/toolkit/query").EndpointDefinitions, "api", "payments" | "cards" | "agenda" | "events" | "registrations" | "bookings" | "courts" | "sessions" | "coaches" | "admin" | "notifications" | "notificationToggles" | "ratings" | "payouts" | "teams" | "matches" | "me", import("@reduxjs/toolkit/query/react").ReactApiModules>;
 export { injectedRtkApi as api };
 export type SendSignInEmailApiResponse = unknown;
 export type SendSignInEmailApiArg = {
@@ -173,6 +173,165 @@ export type ListRatingHistoryApiArg = {
     division: Division;
     cursor?: string | null;
     limit?: number;
+};
+export type ListRegistrationsApiResponse = 
+/** status 200 Successful Response */ PageRegistrationResponse;
+export type ListRegistrationsApiArg = {
+    eventId: string;
+    status?: RegistrationFilter;
+    search?: string;
+    cursor?: string | null;
+    limit?: number;
+};
+export type CreateRegistrationApiResponse = 
+/** status 201 Successful Response */ RegistrationResponse;
+export type CreateRegistrationApiArg = {
+    eventId: string;
+    registrationCreate: RegistrationCreate;
+};
+export type GetRegistrationSummaryApiResponse = 
+/** status 200 Successful Response */ RegistrationSummary;
+export type GetRegistrationSummaryApiArg = {
+    eventId: string;
+};
+export type AddGuestRegistrationsApiResponse = 
+/** status 201 Successful Response */ GuestListResponse;
+export type AddGuestRegistrationsApiArg = {
+    eventId: string;
+    guestListCreate: GuestListCreate;
+};
+export type CreateRegistrationExportApiResponse = 
+/** status 201 Successful Response */ ExportResponse;
+export type CreateRegistrationExportApiArg = {
+    eventId: string;
+};
+export type ApproveRegistrationApiResponse = unknown;
+export type ApproveRegistrationApiArg = {
+    registrationId: string;
+    approvalRequest: ApprovalRequest;
+};
+export type RefundRegistrationApiResponse = unknown;
+export type RefundRegistrationApiArg = {
+    registrationId: string;
+};
+export type MoveRegistrationToWaitlistApiResponse = unknown;
+export type MoveRegistrationToWaitlistApiArg = {
+    registrationId: string;
+};
+export type ReleaseRegistrationApiResponse = unknown;
+export type ReleaseRegistrationApiArg = {
+    registrationId: string;
+};
+export type UpdateAttendanceApiResponse = unknown;
+export type UpdateAttendanceApiArg = {
+    registrationId: string;
+    attendanceUpdate: AttendanceUpdate;
+};
+export type ListEntriesApiResponse = PageEntryResponse;
+export type ListEntriesApiArg = {
+    eventId: string;
+    cursor?: string | null;
+    limit?: number;
+};
+export type GetViewerRegistrationApiResponse = 
+/** status 200 Successful Response */ ViewerRegistrationResponse;
+export type GetViewerRegistrationApiArg = {
+    eventId: string;
+};
+export type CancelRegistrationApiResponse = 
+/** status 200 Successful Response */ RegistrationResponse;
+export type CancelRegistrationApiArg = {
+    registrationId: string;
+    cancellationRequest: CancellationRequest;
+};
+export type UpdateRegistrationLineupApiResponse = unknown;
+export type UpdateRegistrationLineupApiArg = {
+    registrationId: string;
+    lineupUpdate: LineupUpdate;
+};
+export type LeaveLineupApiResponse = unknown;
+export type LeaveLineupApiArg = {
+    registrationId: string;
+};
+export type UpdateAutoChargeApiResponse = unknown;
+export type UpdateAutoChargeApiArg = {
+    registrationId: string;
+    autoChargeUpdate: AutoChargeUpdate;
+};
+export type ListFreeAgentsApiResponse = PageFreeAgentResponse;
+export type ListFreeAgentsApiArg = {
+    eventId: string;
+    cursor?: string | null;
+    limit?: number;
+};
+export type JoinFreeAgentsApiResponse = unknown;
+export type JoinFreeAgentsApiArg = {
+    eventId: string;
+    freeAgentInput: FreeAgentInput;
+};
+export type LeaveFreeAgentsApiResponse = unknown;
+export type LeaveFreeAgentsApiArg = {
+    eventId: string;
+};
+export type InviteFreeAgentApiResponse = 
+/** status 201 Successful Response */ FreeAgentInvitationResponse;
+export type InviteFreeAgentApiArg = {
+    eventId: string;
+    freeAgentInvitationCreate: FreeAgentInvitationCreate;
+};
+export type ListTeamsApiResponse = PageTeamSummary;
+export type ListTeamsApiArg = {
+    cursor?: string | null;
+    limit?: number;
+};
+export type CreateTeamApiResponse = TeamResponse;
+export type CreateTeamApiArg = {
+    teamInput: TeamInput;
+};
+export type GetTeamPreviewApiResponse = TeamSummary;
+export type GetTeamPreviewApiArg = {
+    shareCode: string;
+};
+export type JoinTeamApiResponse = TeamResponse;
+export type JoinTeamApiArg = {
+    teamJoin: TeamJoin;
+};
+export type GetTeamApiResponse = TeamResponse;
+export type GetTeamApiArg = {
+    teamId: string;
+};
+export type RenameTeamApiResponse = unknown;
+export type RenameTeamApiArg = {
+    teamId: string;
+    teamInput: TeamInput;
+};
+export type DisbandTeamApiResponse = unknown;
+export type DisbandTeamApiArg = {
+    teamId: string;
+};
+export type ResetShareCodeApiResponse = unknown;
+export type ResetShareCodeApiArg = {
+    teamId: string;
+};
+export type InviteTeamMemberApiResponse = unknown;
+export type InviteTeamMemberApiArg = {
+    teamId: string;
+    invitationCreate: InvitationCreate;
+};
+export type AcceptTeamInvitationApiResponse = unknown;
+export type AcceptTeamInvitationApiArg = {
+    teamId: string;
+};
+export type UpdateTeamMemberApiResponse = unknown;
+export type UpdateTeamMemberApiArg = {
+    teamId: string;
+    userId: string;
+    memberUpdate: MemberUpdate;
+};
+export type RemoveTeamMemberApiResponse = unknown;
+export type RemoveTeamMemberApiArg = {
+    teamId: string;
+    userId: string;
 };
 export type GetCurrentUserApiResponse = CurrentUserResponse;
 export type GetCurrentUserApiArg = void;
@@ -572,6 +731,191 @@ export type PageRatingHistoryItem = {
     items: RatingHistoryItem[];
     nextCursor: string | null;
 };
+export type RegistrationStatus = 'pending_payment' | 'confirmed' | 'waitlisted' | 'refunded' | 'cancelled';
+export type PaymentState = 'not_due' | 'unpaid' | 'paid_in_app' | 'paid_in_person' | 'waived';
+export type RegistrationResponse = {
+    id: string;
+    name: string;
+    teamId: string | null;
+    isGuest: boolean;
+    players: UserSummary[];
+    isShort: boolean;
+    isWithdrawn: boolean;
+    seed: number | null;
+    finalRank: number | null;
+    eventId: string;
+    userId: string | null;
+    status: RegistrationStatus;
+    waitlistPosition: number | null;
+    paymentDueAt: string | null;
+    isOffer: boolean;
+    isPromotionPaused: boolean;
+    allowsAutoCharge: boolean;
+    isDrawn: boolean;
+    isCheckedIn: boolean;
+    feeCents: number;
+    paymentMode: PaymentMode;
+    paymentState: PaymentState;
+    paidCents: number;
+    createdAt: string;
+};
+export type PageRegistrationResponse = {
+    items: RegistrationResponse[];
+    nextCursor: string | null;
+};
+export type RegistrationFilter = 'active' | 'confirmed' | 'pending_payment' | 'waitlisted' | 'unpaid' | 'not_checked_in' | 'closed';
+export type RegistrationCreate = {
+    teamId?: string | null;
+    lineupIds?: string[] | null;
+    allowsAutoCharge?: boolean;
+};
+export type RegistrationCounts = {
+    active: number;
+    confirmed: number;
+    pendingPayment: number;
+    waitlisted: number;
+    unpaid: number;
+    notCheckedIn: number;
+    closed: number;
+};
+export type RegistrationSummary = {
+    eventName: string;
+    capacity: number;
+    registersTeams: boolean;
+    isFinished: boolean;
+    counts: RegistrationCounts;
+};
+export type GuestListResponse = {
+    registrationIds: string[];
+};
+export type GuestListCreate = {
+    exceedsCapacity?: boolean;
+    names: string;
+};
+export type ExportResponse = {
+    downloadPath: string;
+};
+export type ApprovalRequest = {
+    exceedsCapacity?: boolean;
+};
+export type AttendanceUpdate = {
+    isCheckedIn?: boolean | null;
+    isPaidInPerson?: boolean | null;
+};
+export type EntryResponse = {
+    id: string;
+    name: string;
+    teamId: string | null;
+    isGuest: boolean;
+    players: UserSummary[];
+    isShort: boolean;
+    isWithdrawn: boolean;
+    seed: number | null;
+    finalRank: number | null;
+};
+export type PageEntryResponse = {
+    items: EntryResponse[];
+    nextCursor: string | null;
+};
+export type LineupSize = {
+    minimum: number;
+    maximum: number;
+};
+export type RosterOption = {
+    user: UserSummary;
+    isRegistered: boolean;
+};
+export type TeamOption = {
+    id: string;
+    name: string;
+    members: RosterOption[];
+};
+export type ViewerRegistrationResponse = {
+    isOpen: boolean;
+    isFinished: boolean;
+    hasStarted: boolean;
+    isOrganizer: boolean;
+    registersTeams: boolean;
+    lineupSize: LineupSize;
+    remainingCapacity: number;
+    waitlistCount: number;
+    feeCents: number;
+    paymentMode: PaymentMode;
+    refundDeadline: string;
+    registration: RegistrationResponse | null;
+    canManage: boolean;
+    refundCents: number;
+    isFreeAgent: boolean;
+    captainedTeams: TeamOption[];
+};
+export type CancellationRequest = {
+    expectedRefundCents?: number;
+};
+export type LineupUpdate = {
+    lineupIds: string[];
+};
+export type AutoChargeUpdate = {
+    allowsAutoCharge: boolean;
+};
+export type FreeAgentResponse = {
+    user: UserSummary;
+    note: string;
+    rating: number | null;
+};
+export type PageFreeAgentResponse = {
+    items: FreeAgentResponse[];
+    nextCursor: string | null;
+};
+export type FreeAgentInput = {
+    note?: string;
+};
+export type FreeAgentInvitationResponse = {
+    teamId: string;
+};
+export type FreeAgentInvitationCreate = {
+    userId: string;
+    teamId?: string | null;
+    teamName?: string | null;
+};
+export type MemberStatus = 'invited' | 'confirmed';
+export type TeamSummary = {
+    id: string;
+    name: string;
+    memberCount: number;
+    viewerStatus: MemberStatus | null;
+    isViewerCaptain: boolean;
+};
+export type PageTeamSummary = {
+    items: TeamSummary[];
+    nextCursor: string | null;
+};
+export type MemberResponse = {
+    user: UserSummary;
+    status: MemberStatus;
+    isCaptain: boolean;
+};
+export type TeamResponse = {
+    id: string;
+    name: string;
+    memberCount: number;
+    viewerStatus: MemberStatus | null;
+    isViewerCaptain: boolean;
+    shareCode: string | null;
+    isDisbanded: boolean;
+    members: MemberResponse[];
+};
+export type TeamInput = {
+    name: string;
+};
+export type TeamJoin = {
+    shareCode: string;
+};
+export type InvitationCreate = {
+    username: string;
+};
+export type MemberUpdate = {
+    isCaptain: boolean;
+};
 export type ProfileUpdate = {
     displayName: string;
     username: string;
@@ -581,4 +925,4 @@ export type RoleRequestCreate = {
     role: 'organizer' | 'coach';
     note?: string;
 };
-export declare const useSendSignInEmailMutation: any, useSignInWithCodeMutation: any, useSignInWithLinkMutation: any, useSignOutMutation: any, useGetCheckoutQuery: any, usePayForPurchaseMutation: any, useListCourtsQuery: any, useCreateCourtMutation: any, useListRetiredCourtsQuery: any, useGetCourtQuery: any, useAddCourtPhotoMutation: any, useRemoveCourtPhotoMutation: any, useSuggestCourtCorrectionMutation: any, useListEventsQuery: any, useCreateEventMutation: any, useListCourtEventsQuery: any, useGetEventQuery: any, useDeleteDraftEventMutation: any, usePublishEventMutation: any, useFollowEventMutation: any, useUnfollowEventMutation: any, useListAnnouncementsQuery: any, useListNotificationsQuery: any, useCountUnreadNotificationsQuery: any, useMarkNotificationsReadMutation: any, useListNotificationTogglesQuery: any, useUpdateNotificationToggleMutation: any, useRegisterDeviceTokenMutation: any, useGetPaymentAvailabilityQuery: any, useListPaymentsQuery: any, useListSavedCardsQuery: any, useSaveCardMutation: any, useSetDefaultCardMutation: any, useRemoveSavedCardMutation: any, useGetLeaderboardQuery: any, useGetPlayerRatingsQuery: any, useListRatingHistoryQuery: any, useGetCurrentUserQuery: any, useUpdateProfileMutation: any, useRequestRoleMutation: any, useSearchCitiesQuery: any;
+export declare const useSendSignInEmailMutation: any, useSignInWithCodeMutation: any, useSignInWithLinkMutation: any, useSignOutMutation: any, useGetCheckoutQuery: any, usePayForPurchaseMutation: any, useListCourtsQuery: any, useCreateCourtMutation: any, useListRetiredCourtsQuery: any, useGetCourtQuery: any, useAddCourtPhotoMutation: any, useRemoveCourtPhotoMutation: any, useSuggestCourtCorrectionMutation: any, useListEventsQuery: any, useCreateEventMutation: any, useListCourtEventsQuery: any, useGetEventQuery: any, useDeleteDraftEventMutation: any, usePublishEventMutation: any, useFollowEventMutation: any, useUnfollowEventMutation: any, useListAnnouncementsQuery: any, useListNotificationsQuery: any, useCountUnreadNotificationsQuery: any, useMarkNotificationsReadMutation: any, useListNotificationTogglesQuery: any, useUpdateNotificationToggleMutation: any, useRegisterDeviceTokenMutation: any, useGetPaymentAvailabilityQuery: any, useListPaymentsQuery: any, useListSavedCardsQuery: any, useSaveCardMutation: any, useSetDefaultCardMutation: any, useRemoveSavedCardMutation: any, useGetLeaderboardQuery: any, useGetPlayerRatingsQuery: any, useListRatingHistoryQuery: any, useListRegistrationsQuery: any, useCreateRegistrationMutation: any, useGetRegistrationSummaryQuery: any, useAddGuestRegistrationsMutation: any, useCreateRegistrationExportMutation: any, useApproveRegistrationMutation: any, useRefundRegistrationMutation: any, useMoveRegistrationToWaitlistMutation: any, useReleaseRegistrationMutation: any, useUpdateAttendanceMutation: any, useListEntriesQuery: any, useGetViewerRegistrationQuery: any, useCancelRegistrationMutation: any, useUpdateRegistrationLineupMutation: any, useLeaveLineupMutation: any, useUpdateAutoChargeMutation: any, useListFreeAgentsQuery: any, useJoinFreeAgentsMutation: any, useLeaveFreeAgentsMutation: any, useInviteFreeAgentMutation: any, useListTeamsQuery: any, useCreateTeamMutation: any, useGetTeamPreviewQuery: any, useJoinTeamMutation: any, useGetTeamQuery: any, useRenameTeamMutation: any, useDisbandTeamMutation: any, useResetShareCodeMutation: any, useInviteTeamMemberMutation: any, useAcceptTeamInvitationMutation: any, useUpdateTeamMemberMutation: any, useRemoveTeamMemberMutation: any, useGetCurrentUserQuery: any, useUpdateProfileMutation: any, useRequestRoleMutation: any, useSearchCitiesQuery: any;

@@ -13,6 +13,9 @@ export const addTagTypes = [
     'notifications',
     'notificationToggles',
     'ratings',
+    'payouts',
+    'teams',
+    'matches',
     'me',
 ];
 const injectedRtkApi = api
@@ -305,6 +308,247 @@ const injectedRtkApi = api
             }),
             providesTags: ['ratings'],
         }),
+        listRegistrations: build.query({
+            query: (queryArg) => ({
+                url: `/api/events/${encodeURIComponent(String(queryArg.eventId))}/registrations`,
+                params: {
+                    status: queryArg.status,
+                    search: queryArg.search,
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ['registrations'],
+        }),
+        createRegistration: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/events/${encodeURIComponent(String(queryArg.eventId))}/registrations`,
+                method: 'POST',
+                body: queryArg.registrationCreate,
+            }),
+            invalidatesTags: ['registrations', 'events', 'agenda'],
+        }),
+        getRegistrationSummary: build.query({
+            query: (queryArg) => ({
+                url: `/api/events/${encodeURIComponent(String(queryArg.eventId))}/registration-summary`,
+            }),
+            providesTags: ['registrations'],
+        }),
+        addGuestRegistrations: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/events/${encodeURIComponent(String(queryArg.eventId))}/guest-registrations`,
+                method: 'POST',
+                body: queryArg.guestListCreate,
+            }),
+            invalidatesTags: ['registrations', 'events'],
+        }),
+        createRegistrationExport: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/events/${encodeURIComponent(String(queryArg.eventId))}/registration-exports`,
+                method: 'POST',
+            }),
+            invalidatesTags: ['registrations'],
+        }),
+        approveRegistration: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/registrations/${encodeURIComponent(String(queryArg.registrationId))}/approval`,
+                method: 'POST',
+                body: queryArg.approvalRequest,
+            }),
+            invalidatesTags: ['registrations', 'events'],
+        }),
+        refundRegistration: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/registrations/${encodeURIComponent(String(queryArg.registrationId))}/refund`,
+                method: 'POST',
+            }),
+            invalidatesTags: ['registrations', 'events', 'payouts'],
+        }),
+        moveRegistrationToWaitlist: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/registrations/${encodeURIComponent(String(queryArg.registrationId))}/waitlisting`,
+                method: 'POST',
+            }),
+            invalidatesTags: ['registrations', 'events', 'payouts'],
+        }),
+        releaseRegistration: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/registrations/${encodeURIComponent(String(queryArg.registrationId))}/release`,
+                method: 'POST',
+            }),
+            invalidatesTags: ['registrations', 'events'],
+        }),
+        updateAttendance: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/registrations/${encodeURIComponent(String(queryArg.registrationId))}/attendance`,
+                method: 'PATCH',
+                body: queryArg.attendanceUpdate,
+            }),
+            invalidatesTags: ['registrations'],
+        }),
+        listEntries: build.query({
+            query: (queryArg) => ({
+                url: `/api/events/${encodeURIComponent(String(queryArg.eventId))}/entries`,
+                params: {
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ['registrations'],
+        }),
+        getViewerRegistration: build.query({
+            query: (queryArg) => ({
+                url: `/api/events/${encodeURIComponent(String(queryArg.eventId))}/viewer-registration`,
+            }),
+            providesTags: ['registrations', 'teams', 'events'],
+        }),
+        cancelRegistration: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/registrations/${encodeURIComponent(String(queryArg.registrationId))}/cancellation`,
+                method: 'POST',
+                body: queryArg.cancellationRequest,
+            }),
+            invalidatesTags: ['registrations', 'events', 'agenda', 'payments', 'matches'],
+        }),
+        updateRegistrationLineup: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/registrations/${encodeURIComponent(String(queryArg.registrationId))}/lineup`,
+                method: 'PUT',
+                body: queryArg.lineupUpdate,
+            }),
+            invalidatesTags: ['registrations', 'agenda', 'matches'],
+        }),
+        leaveLineup: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/registrations/${encodeURIComponent(String(queryArg.registrationId))}/lineup/me`,
+                method: 'DELETE',
+            }),
+            invalidatesTags: ['registrations', 'events', 'agenda'],
+        }),
+        updateAutoCharge: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/registrations/${encodeURIComponent(String(queryArg.registrationId))}/auto-charge`,
+                method: 'PUT',
+                body: queryArg.autoChargeUpdate,
+            }),
+            invalidatesTags: ['registrations'],
+        }),
+        listFreeAgents: build.query({
+            query: (queryArg) => ({
+                url: `/api/events/${encodeURIComponent(String(queryArg.eventId))}/free-agents`,
+                params: {
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ['registrations'],
+        }),
+        joinFreeAgents: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/events/${encodeURIComponent(String(queryArg.eventId))}/free-agents/me`,
+                method: 'PUT',
+                body: queryArg.freeAgentInput,
+            }),
+            invalidatesTags: ['registrations'],
+        }),
+        leaveFreeAgents: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/events/${encodeURIComponent(String(queryArg.eventId))}/free-agents/me`,
+                method: 'DELETE',
+            }),
+            invalidatesTags: ['registrations'],
+        }),
+        inviteFreeAgent: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/events/${encodeURIComponent(String(queryArg.eventId))}/free-agent-invitations`,
+                method: 'POST',
+                body: queryArg.freeAgentInvitationCreate,
+            }),
+            invalidatesTags: ['registrations', 'teams'],
+        }),
+        listTeams: build.query({
+            query: (queryArg) => ({
+                url: `/api/teams`,
+                params: {
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ['teams'],
+        }),
+        createTeam: build.mutation({
+            query: (queryArg) => ({ url: `/api/teams`, method: 'POST', body: queryArg.teamInput }),
+            invalidatesTags: ['teams'],
+        }),
+        getTeamPreview: build.query({
+            query: (queryArg) => ({
+                url: `/api/teams/preview`,
+                params: {
+                    share_code: queryArg.shareCode,
+                },
+            }),
+            providesTags: ['teams'],
+        }),
+        joinTeam: build.mutation({
+            query: (queryArg) => ({ url: `/api/teams/join`, method: 'POST', body: queryArg.teamJoin }),
+            invalidatesTags: ['teams'],
+        }),
+        getTeam: build.query({
+            query: (queryArg) => ({ url: `/api/teams/${encodeURIComponent(String(queryArg.teamId))}` }),
+            providesTags: ['teams'],
+        }),
+        renameTeam: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/teams/${encodeURIComponent(String(queryArg.teamId))}`,
+                method: 'PUT',
+                body: queryArg.teamInput,
+            }),
+            invalidatesTags: ['teams', 'registrations', 'matches'],
+        }),
+        disbandTeam: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/teams/${encodeURIComponent(String(queryArg.teamId))}`,
+                method: 'DELETE',
+            }),
+            invalidatesTags: ['teams'],
+        }),
+        resetShareCode: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/teams/${encodeURIComponent(String(queryArg.teamId))}/share-code`,
+                method: 'POST',
+            }),
+            invalidatesTags: ['teams'],
+        }),
+        inviteTeamMember: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/teams/${encodeURIComponent(String(queryArg.teamId))}/invitations`,
+                method: 'POST',
+                body: queryArg.invitationCreate,
+            }),
+            invalidatesTags: ['teams'],
+        }),
+        acceptTeamInvitation: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/teams/${encodeURIComponent(String(queryArg.teamId))}/acceptance`,
+                method: 'POST',
+            }),
+            invalidatesTags: ['teams'],
+        }),
+        updateTeamMember: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/teams/${encodeURIComponent(String(queryArg.teamId))}/members/${encodeURIComponent(String(queryArg.userId))}`,
+                method: 'PUT',
+                body: queryArg.memberUpdate,
+            }),
+            invalidatesTags: ['teams'],
+        }),
+        removeTeamMember: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/teams/${encodeURIComponent(String(queryArg.teamId))}/members/${encodeURIComponent(String(queryArg.userId))}`,
+                method: 'DELETE',
+            }),
+            invalidatesTags: ['teams', 'registrations', 'agenda'],
+        }),
         getCurrentUser: build.query({
             query: () => ({ url: `/api/me` }),
             providesTags: ['me'],
@@ -338,4 +582,4 @@ const injectedRtkApi = api
     overrideExisting: false,
 });
 export { injectedRtkApi as api };
-export const { useSendSignInEmailMutation, useSignInWithCodeMutation, useSignInWithLinkMutation, useSignOutMutation, useGetCheckoutQuery, usePayForPurchaseMutation, useListCourtsQuery, useCreateCourtMutation, useListRetiredCourtsQuery, useGetCourtQuery, useAddCourtPhotoMutation, useRemoveCourtPhotoMutation, useSuggestCourtCorrectionMutation, useListEventsQuery, useCreateEventMutation, useListCourtEventsQuery, useGetEventQuery, useDeleteDraftEventMutation, usePublishEventMutation, useFollowEventMutation, useUnfollowEventMutation, useListAnnouncementsQuery, useListNotificationsQuery, useCountUnreadNotificationsQuery, useMarkNotificationsReadMutation, useListNotificationTogglesQuery, useUpdateNotificationToggleMutation, useRegisterDeviceTokenMutation, useGetPaymentAvailabilityQuery, useListPaymentsQuery, useListSavedCardsQuery, useSaveCardMutation, useSetDefaultCardMutation, useRemoveSavedCardMutation, useGetLeaderboardQuery, useGetPlayerRatingsQuery, useListRatingHistoryQuery, useGetCurrentUserQuery, useUpdateProfileMutation, useRequestRoleMutation, useSearchCitiesQuery, } = injectedRtkApi;
+export const { useSendSignInEmailMutation, useSignInWithCodeMutation, useSignInWithLinkMutation, useSignOutMutation, useGetCheckoutQuery, usePayForPurchaseMutation, useListCourtsQuery, useCreateCourtMutation, useListRetiredCourtsQuery, useGetCourtQuery, useAddCourtPhotoMutation, useRemoveCourtPhotoMutation, useSuggestCourtCorrectionMutation, useListEventsQuery, useCreateEventMutation, useListCourtEventsQuery, useGetEventQuery, useDeleteDraftEventMutation, usePublishEventMutation, useFollowEventMutation, useUnfollowEventMutation, useListAnnouncementsQuery, useListNotificationsQuery, useCountUnreadNotificationsQuery, useMarkNotificationsReadMutation, useListNotificationTogglesQuery, useUpdateNotificationToggleMutation, useRegisterDeviceTokenMutation, useGetPaymentAvailabilityQuery, useListPaymentsQuery, useListSavedCardsQuery, useSaveCardMutation, useSetDefaultCardMutation, useRemoveSavedCardMutation, useGetLeaderboardQuery, useGetPlayerRatingsQuery, useListRatingHistoryQuery, useListRegistrationsQuery, useCreateRegistrationMutation, useGetRegistrationSummaryQuery, useAddGuestRegistrationsMutation, useCreateRegistrationExportMutation, useApproveRegistrationMutation, useRefundRegistrationMutation, useMoveRegistrationToWaitlistMutation, useReleaseRegistrationMutation, useUpdateAttendanceMutation, useListEntriesQuery, useGetViewerRegistrationQuery, useCancelRegistrationMutation, useUpdateRegistrationLineupMutation, useLeaveLineupMutation, useUpdateAutoChargeMutation, useListFreeAgentsQuery, useJoinFreeAgentsMutation, useLeaveFreeAgentsMutation, useInviteFreeAgentMutation, useListTeamsQuery, useCreateTeamMutation, useGetTeamPreviewQuery, useJoinTeamMutation, useGetTeamQuery, useRenameTeamMutation, useDisbandTeamMutation, useResetShareCodeMutation, useInviteTeamMemberMutation, useAcceptTeamInvitationMutation, useUpdateTeamMemberMutation, useRemoveTeamMemberMutation, useGetCurrentUserQuery, useUpdateProfileMutation, useRequestRoleMutation, useSearchCitiesQuery, } = injectedRtkApi;

@@ -608,6 +608,17 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_event_follows_user_id"), "event_follows", ["user_id"], unique=False)
     op.create_table(
+        "free_agents",
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["event_id"], ["events.id"], name=op.f("fk_free_agents_event_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_free_agents_user_id")),
+        sa.PrimaryKeyConstraint("event_id", "user_id", name=op.f("pk_free_agents")),
+    )
+    op.create_index(op.f("ix_free_agents_user_id"), "free_agents", ["user_id"], unique=False)
+    op.create_table(
         "recorded_results",
         sa.Column("match_id", sa.Uuid(), nullable=False),
         sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -654,7 +665,16 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("fee_cents", sa.Integer(), nullable=False),
+        sa.Column(
+            "payment_mode",
+            sa.Enum("in_app", "in_person", name="paymentmode", native_enum=False, length=32),
+            nullable=False,
+        ),
         sa.Column("payment_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_offer", sa.Boolean(), nullable=False),
+        sa.Column("allows_auto_charge", sa.Boolean(), nullable=False),
+        sa.Column("is_promotion_paused", sa.Boolean(), nullable=False),
+        sa.Column("paid_in_person_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("checked_in_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("withdrawn_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("seed", sa.Integer(), nullable=True),
@@ -665,7 +685,19 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_registrations_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_registrations")),
     )
-    op.create_index(op.f("ix_registrations_event_id"), "registrations", ["event_id"], unique=False)
+    op.create_index(
+        op.f("ix_registrations_event_id_status_sequence"),
+        "registrations",
+        ["event_id", "status", "sequence"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_registrations_event_id_team_id"),
+        "registrations",
+        ["event_id", "team_id"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('pending_payment', 'confirmed', 'waitlisted')"),
+    )
     op.create_index(
         op.f("ix_registrations_payment_due_at"), "registrations", ["payment_due_at"], unique=False
     )
@@ -740,10 +772,17 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_registrations_user_id"), table_name="registrations")
     op.drop_index(op.f("ix_registrations_team_id"), table_name="registrations")
     op.drop_index(op.f("ix_registrations_payment_due_at"), table_name="registrations")
-    op.drop_index(op.f("ix_registrations_event_id"), table_name="registrations")
+    op.drop_index(
+        op.f("ix_registrations_event_id_team_id"),
+        table_name="registrations",
+        postgresql_where=sa.text("status IN ('pending_payment', 'confirmed', 'waitlisted')"),
+    )
+    op.drop_index(op.f("ix_registrations_event_id_status_sequence"), table_name="registrations")
     op.drop_table("registrations")
     op.drop_index(op.f("ix_recorded_results_division_sequence"), table_name="recorded_results")
     op.drop_table("recorded_results")
+    op.drop_index(op.f("ix_free_agents_user_id"), table_name="free_agents")
+    op.drop_table("free_agents")
     op.drop_index(op.f("ix_event_follows_user_id"), table_name="event_follows")
     op.drop_table("event_follows")
     op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
