@@ -61,10 +61,6 @@ function updateMatchDetail(match) {
 /** Returns a thunk that applies the payload of a `match:update` socket event to the query cache. */
 export function applyMatchUpdate(update) {
   return (dispatch) => {
-    if (update.requiresRefetch) {
-      dispatch(api.util.invalidateTags(['matches', 'events']));
-      return;
-    }
     dispatch(updateDraw(update));
     update.matches.forEach((match) => dispatch(updateMatchDetail(match)));
   };

@@ -44,8 +44,8 @@ export function LineupSheet({ visible, onClose, match, side, lineup }) {
   }
 
   async function saveLineup({ userIds, substituteUsername }) {
-    const lineupUpdate = { side, userIds, substituteUsername: substituteUsername || null };
-    const result = await updateLineup({ matchId: match.id, lineupUpdate });
+    const updateLineupRequest = { side, userIds, substituteUsername: substituteUsername || null };
+    const result = await updateLineup({ matchId: match.id, updateLineupRequest });
     if (!result.error) {
       closeSheet();
       toast.showSuccess('Lineup saved');
