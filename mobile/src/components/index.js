@@ -18,6 +18,7 @@ export { Icon } from './display/Icon';
 export { IconTile } from './display/IconTile';
 export { Notice } from './display/Notice';
 export { ProgressBar } from './display/ProgressBar';
+export { QrCode } from './display/QrCode';
 export { StatStrip } from './display/StatStrip';
 export { Text } from './display/Text';
 export { ChipGroup } from './forms/ChipGroup';

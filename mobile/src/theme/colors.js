@@ -6,6 +6,8 @@ const sharedColors = {
   overlay: 'rgba(0, 0, 0, 0.62)',
   onOverlay: '#FFFFFF',
   counter: '#C62828',
+  qrForeground: '#000000',
+  qrBackground: '#FFFFFF',
   transparent: 'transparent',
 };
 
