@@ -35,26 +35,26 @@ async def list_retired_courts(
 
 @router.post("", status_code=201, tags=["courts"])
 async def create_court(context: ContextDep, admin: AdminUser, body: CourtInput) -> CourtResponse:
-    return service.build_court_response(await service.create_court(context, body), context.now)
+    return service.build_court_response(context, await service.create_court(context, body))
 
 
 @router.get("/{court_id}", tags=["courts"])
 async def get_court(context: ContextDep, user: CurrentUser, court_id: UUID) -> CourtResponse:
-    return service.build_court_response(await service.get_court_or_raise(context, court_id), context.now)
+    return service.build_court_response(context, await service.get_court_or_raise(context, court_id))
 
 
 @router.post("/{court_id}/photos", status_code=201, tags=["courts"], max_body_size=MAX_IMAGE_BYTES)
 async def add_court_photo(
     context: ContextDep, admin: AdminUser, court_id: UUID, file: UploadFile
 ) -> CourtResponse:
-    return service.build_court_response(await photos.add_photo(context, court_id, file.file), context.now)
+    return service.build_court_response(context, await photos.add_photo(context, court_id, file.file))
 
 
 @router.delete("/{court_id}/photos", tags=["courts"])
 async def remove_court_photo(
     context: ContextDep, admin: AdminUser, court_id: UUID, url: Annotated[str, Query(max_length=500)]
 ) -> CourtResponse:
-    return service.build_court_response(await photos.remove_photo(context, court_id, url), context.now)
+    return service.build_court_response(context, await photos.remove_photo(context, court_id, url))
 
 
 @router.post("/{court_id}/corrections", status_code=204, tags=["admin"])

@@ -1,4 +1,3 @@
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
@@ -27,10 +26,12 @@ async def lock_court(context: Context, court_id: UUID) -> Court:
     return court
 
 
-def build_court_response(court: Court, now: datetime) -> CourtResponse:
+def build_court_response(context: Context, court: Court) -> CourtResponse:
     response = CourtResponse.model_validate(court)
+    if court.price_per_slot_cents and context.integrations.payment_processor is None:
+        response.is_bookable = False
     if court.hours:
-        periods = list_upcoming_periods(court.hours, court.time_zone, now)
+        periods = list_upcoming_periods(court.hours, court.time_zone, context.now)
         response.open_periods = [PeriodResponse(start=start, end=end) for start, end in periods]
     return response
 
@@ -40,7 +41,7 @@ async def list_courts(
 ) -> Page[CourtResponse]:
     statement = select(Court).where(Court.is_retired == is_retired)
     rows, next_cursor = await fetch_page(context.session, statement, [Court.name, Court.id], page)
-    return Page(items=[build_court_response(row.Court, context.now) for row in rows], next_cursor=next_cursor)
+    return Page(items=[build_court_response(context, row.Court) for row in rows], next_cursor=next_cursor)
 
 
 async def create_court(context: Context, body: CourtInput) -> Court:
