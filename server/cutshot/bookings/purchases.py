@@ -7,7 +7,7 @@ from cutshot.bookings.models import BookingStatus
 from cutshot.bookings.notices import format_booking_time, get_booking_link
 from cutshot.bookings.service import confirm_booking
 from cutshot.context import Context
-from cutshot.payments.purchases import Purchase, PurchaseLine, PurchaseStatus
+from cutshot.payments.purchases import Purchase, PurchaseStatus
 
 PURCHASE_STATUSES = {
     BookingStatus.PENDING: PurchaseStatus.OWED,
@@ -23,10 +23,7 @@ async def lock_purchase(context: Context, purchase_id: UUID) -> Purchase:
         user_id=booking.user_id,
         status=PURCHASE_STATUSES[booking.status],
         title=court.name,
-        lines=[
-            PurchaseLine("calendar", format_booking_time(booking, court)),
-            PurchaseLine("map-marker", ", ".join(filter(None, [court.address, court.city]))),
-        ],
+        lines=[format_booking_time(booking, court), ", ".join(filter(None, [court.address, court.city]))],
         surface=court.surface,
         item_label="Court time",
         amount_cents=booking.amount_cents,

@@ -10,8 +10,6 @@ from cutshot.core.pagination import Page, PageRequest, fetch_page
 from cutshot.courts.models import CorrectionStatus, Court, CourtCorrection
 from cutshot.courts.schemas import CourtCorrectionResponse, CourtSummary
 from cutshot.courts.service import get_court_or_raise
-from cutshot.notifications.models import NotificationCategory
-from cutshot.notifications.service import NotificationContent, notify_users
 from cutshot.users.models import User
 from cutshot.users.schemas import UserSummary
 
@@ -64,7 +62,7 @@ async def list_pending_corrections(context: Context, page: PageRequest) -> Page[
     return Page(items=items, next_cursor=next_cursor)
 
 
-async def decide_correction(context: Context, correction_id: UUID, *, is_applied: bool) -> None:
+async def decide_correction(context: Context, correction_id: UUID, *, is_applied: bool) -> CourtCorrection:
     """Close the correction. The admin makes the edit itself through the court routes."""
     correction = await context.session.get(CourtCorrection, correction_id, with_for_update=True)
     if correction is None:
@@ -72,15 +70,7 @@ async def decide_correction(context: Context, correction_id: UUID, *, is_applied
     if correction.status != CorrectionStatus.PENDING:
         raise CorrectionDecidedError(f"correction_id={correction_id} has status={correction.status}")
     correction.status = CorrectionStatus.APPLIED if is_applied else CorrectionStatus.DISMISSED
-    if is_applied:
-        court = await get_court_or_raise(context, correction.court_id)
-        content = NotificationContent(
-            category=NotificationCategory.ACCOUNT,
-            title="Thanks for the correction",
-            body=f"We updated {court.name}.",
-            link=f"courts/{court.id}",
-        )
-        await notify_users(context, [correction.user_id], content)
+    return correction
 
 
 async def remove_user_data(context: Context, user_id: UUID) -> None:
