@@ -1,5 +1,5 @@
-export declare const addTagTypes: readonly ["payments", "cards", "agenda", "events", "registrations", "bookings", "courts", "sessions", "coaches", "admin", "notifications", "notificationToggles", "ratings", "payouts", "teams", "matches", "me"];
-declare const injectedRtkApi: import("@reduxjs/toolkit/query").Api<typeof import("./baseQuery").baseQuery, import("@reduxjs/toolkit/query").UpdateDefinitions<{}, "payments" | "cards" | "agenda" | "events" | "registrations" | "bookings" | "courts" | "sessions" | "coaches" | "admin" | "notifications" | "notificationToggles" | "ratings" | "payouts" | "teams" | "matches" | "me", never> & import("@reduxjs/toolkit/query").EndpointDefinitions, "api", "payments" | "cards" | "agenda" | "events" | "registrations" | "bookings" | "courts" | "sessions" | "coaches" | "admin" | "notifications" | "notificationToggles" | "ratings" | "payouts" | "teams" | "matches" | "me", import("@reduxjs/toolkit/query/react").ReactApiModules>;
+export declare const addTagTypes: readonly ["bookings", "agenda", "payments", "courts", "cards", "events", "registrations", "sessions", "coaches", "admin", "notifications", "notificationToggles", "ratings", "payouts", "teams", "matches", "me"];
+declare const injectedRtkApi: import("@reduxjs/toolkit/query").Api<typeof import("./baseQuery").baseQuery, import("@reduxjs/toolkit/query").UpdateDefinitions<{}, "bookings" | "agenda" | "payments" | "courts" | "cards" | "events" | "registrations" | "sessions" | "coaches" | "admin" | "notifications" | "notificationToggles" | "ratings" | "payouts" | "teams" | "matches" | "me", never> & import("@reduxjs/toolkit/query").EndpointDefinitions, "api", "bookings" | "agenda" | "payments" | "courts" | "cards" | "events" | "registrations" | "sessions" | "coaches" | "admin" | "notifications" | "notificationToggles" | "ratings" | "payouts" | "teams" | "matches" | "me", import("@reduxjs/toolkit/query/react").ReactApiModules>;
 export { injectedRtkApi as api };
 export type SendSignInEmailApiResponse = unknown;
 export type SendSignInEmailApiArg = {
@@ -15,6 +15,72 @@ export type SignInWithLinkApiArg = {
 };
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
+export type ListCourtIdsFreeTodayApiResponse = string[];
+export type ListCourtIdsFreeTodayApiArg = void;
+export type GetCourtAvailabilityApiResponse = 
+/** status 200 Successful Response */ CourtAvailability;
+export type GetCourtAvailabilityApiArg = {
+    courtId: string;
+};
+export type ListCourtSlotsApiResponse = SlotResponse[];
+export type ListCourtSlotsApiArg = {
+    courtId: string;
+    date: string;
+};
+export type UpdateSlotAlertApiResponse = unknown;
+export type UpdateSlotAlertApiArg = {
+    courtId: string;
+    slotAlertUpdate: SlotAlertUpdate;
+};
+export type CreateBookingApiResponse = BookingResponse;
+export type CreateBookingApiArg = {
+    bookingCreate: BookingCreate;
+};
+export type GetBookingApiResponse = BookingResponse;
+export type GetBookingApiArg = {
+    bookingId: string;
+};
+export type CancelBookingApiResponse = BookingResponse;
+export type CancelBookingApiArg = {
+    bookingId: string;
+};
+export type RefundBookingApiResponse = unknown;
+export type RefundBookingApiArg = {
+    bookingId: string;
+};
+export type UpdateCourtApiResponse = CourtResponse;
+export type UpdateCourtApiArg = {
+    courtId: string;
+    courtUpdate: CourtUpdate;
+};
+export type GetCourtApiResponse = CourtResponse;
+export type GetCourtApiArg = {
+    courtId: string;
+};
+export type ListCourtBookingsApiResponse = AdminBookingPage;
+export type ListCourtBookingsApiArg = {
+    courtId: string;
+    isPast?: boolean;
+    cursor?: string | null;
+    limit?: number;
+};
+export type ListCourtBlocksApiResponse = 
+/** status 200 Successful Response */ PageCourtBlockResponse;
+export type ListCourtBlocksApiArg = {
+    courtId: string;
+    cursor?: string | null;
+    limit?: number;
+};
+export type CreateCourtBlockApiResponse = CourtBlockResponse;
+export type CreateCourtBlockApiArg = {
+    courtId: string;
+    courtBlockCreate: CourtBlockCreate;
+};
+export type DeleteCourtBlockApiResponse = unknown;
+export type DeleteCourtBlockApiArg = {
+    courtId: string;
+    blockId: string;
+};
 export type GetCheckoutApiResponse = CheckoutResponse;
 export type GetCheckoutApiArg = {
     kind: PaymentKind;
@@ -39,10 +105,6 @@ export type ListRetiredCourtsApiResponse = PageCourtResponse;
 export type ListRetiredCourtsApiArg = {
     cursor?: string | null;
     limit?: number;
-};
-export type GetCourtApiResponse = CourtResponse;
-export type GetCourtApiArg = {
-    courtId: string;
 };
 export type AddCourtPhotoApiResponse = CourtResponse;
 export type AddCourtPhotoApiArg = {
@@ -394,42 +456,60 @@ export type CodeSignIn = {
 export type LinkSignIn = {
     token: string;
 };
-export type PurchaseStatus = 'owed' | 'confirmed' | 'closed';
+export type DayAvailability = {
+    date: string;
+    slotCount: number;
+    freeSlotCount: number;
+};
+export type CourtAvailability = {
+    days: DayAvailability[];
+    nextFreeAt: string | null;
+};
+export type SlotStatus = 'free' | 'taken' | 'blocked' | 'own';
+export type SlotResponse = {
+    startAt: string;
+    endAt: string;
+    status: SlotStatus;
+    ownBookingId: string | null;
+    hasAlert: boolean;
+};
+export type SlotAlertUpdate = {
+    startAt: string;
+    isEnabled: boolean;
+};
+export type BookingStatus = 'pending' | 'confirmed' | 'cancelled' | 'refunded';
 export type Surface = 'sand' | 'indoor' | 'grass';
-export type PaymentKind = 'event' | 'court' | 'coaching';
-export type ReceiptStatus = 'paid' | 'refund_pending' | 'refunded';
-export type ReceiptResponse = {
+export type CourtSummary = {
     id: string;
-    number: string;
-    kind: PaymentKind;
-    status: ReceiptStatus;
-    title: string;
-    itemLabel: string;
-    link: string;
-    amountCents: number;
-    cardBrand: string | null;
-    cardLastDigits: string | null;
-    paidAt: string;
-    refundedAt: string | null;
-};
-export type CheckoutResponse = {
-    status: PurchaseStatus;
-    title: string;
-    lines: string[];
-    surface: Surface | null;
-    sourceId: string;
-    itemLabel: string;
-    amountCents: number;
+    name: string;
+    surface: Surface;
+    lat: number;
+    lng: number;
+    address: string | null;
+    city: string;
+    state: string;
     timeZone: string;
-    paymentDueAt: string | null;
-    refundDeadline: string | null;
-    link: string;
-    receipt: ReceiptResponse | null;
+    photoUrls: string[];
 };
-export type PaymentCreate = {
-    paymentMethodId?: string | null;
-    savedCardId?: string | null;
-    savesCard?: boolean;
+export type CancellationCause = 'user' | 'admin' | 'payment_overdue';
+export type BookingResponse = {
+    id: string;
+    startAt: string;
+    endAt: string;
+    amountCents: number;
+    status: BookingStatus;
+    court: CourtSummary;
+    courtPhone: string | null;
+    paymentDueAt: string | null;
+    cancellationCause: CancellationCause | null;
+    isCancellable: boolean;
+    refundDeadline: string;
+    refundableCents: number;
+};
+export type BookingCreate = {
+    startAt: string;
+    endAt: string;
+    courtId: string;
 };
 export type WeeklyHours = {
     mon?: string[] | null;
@@ -469,6 +549,99 @@ export type CourtResponse = {
     slotMinutes: number | null;
     pricePerSlotCents: number | null;
     isRetired: boolean;
+};
+export type CourtUpdate = {
+    name: string;
+    surface: Surface;
+    lat: number;
+    lng: number;
+    address?: string | null;
+    city: string;
+    state: string;
+    timeZone: string;
+    description?: string | null;
+    courtCount?: number | null;
+    phone?: string | null;
+    website?: string | null;
+    hours?: WeeklyHours | null;
+    hoursNote?: string | null;
+    amenities?: Amenity[];
+    isReservable?: boolean;
+    slotMinutes?: number | null;
+    pricePerSlotCents?: number | null;
+    isRetired?: boolean;
+    cancelBookingIds?: string[];
+};
+export type UserSummary = {
+    id: string;
+    displayName: string;
+    username: string | null;
+    photoUrl: string | null;
+};
+export type AdminBookingResponse = {
+    id: string;
+    startAt: string;
+    endAt: string;
+    amountCents: number;
+    status: BookingStatus;
+    user: UserSummary;
+};
+export type AdminBookingPage = {
+    items: AdminBookingResponse[];
+    nextCursor: string | null;
+    collectedCents: number;
+};
+export type CourtBlockResponse = {
+    id: string;
+    startAt: string;
+    endAt: string;
+    reason: string;
+};
+export type PageCourtBlockResponse = {
+    items: CourtBlockResponse[];
+    nextCursor: string | null;
+};
+export type CourtBlockCreate = {
+    startAt: string;
+    endAt: string;
+    reason?: string;
+    cancelBookingIds?: string[];
+};
+export type PurchaseStatus = 'owed' | 'confirmed' | 'closed';
+export type PaymentKind = 'event' | 'court' | 'coaching';
+export type ReceiptStatus = 'paid' | 'refund_pending' | 'refunded';
+export type ReceiptResponse = {
+    id: string;
+    number: string;
+    kind: PaymentKind;
+    status: ReceiptStatus;
+    title: string;
+    itemLabel: string;
+    link: string;
+    amountCents: number;
+    cardBrand: string | null;
+    cardLastDigits: string | null;
+    paidAt: string;
+    refundedAt: string | null;
+};
+export type CheckoutResponse = {
+    status: PurchaseStatus;
+    title: string;
+    lines: string[];
+    surface: Surface | null;
+    sourceId: string;
+    itemLabel: string;
+    amountCents: number;
+    timeZone: string;
+    paymentDueAt: string | null;
+    refundDeadline: string | null;
+    link: string;
+    receipt: ReceiptResponse | null;
+};
+export type PaymentCreate = {
+    paymentMethodId?: string | null;
+    savedCardId?: string | null;
+    savesCard?: boolean;
 };
 export type PageCourtResponse = {
     items: CourtResponse[];
@@ -570,12 +743,6 @@ export type DrawOptions = {
     bracketMatchMinutes?: number;
     matchesPerDate?: number;
     playoffSize?: number | null;
-};
-export type UserSummary = {
-    id: string;
-    displayName: string;
-    username: string | null;
-    photoUrl: string | null;
 };
 export type EventDetail = {
     id: string;
@@ -925,4 +1092,4 @@ export type RoleRequestCreate = {
     role: 'organizer' | 'coach';
     note?: string;
 };
-export declare const useSendSignInEmailMutation: any, useSignInWithCodeMutation: any, useSignInWithLinkMutation: any, useSignOutMutation: any, useGetCheckoutQuery: any, usePayForPurchaseMutation: any, useListCourtsQuery: any, useCreateCourtMutation: any, useListRetiredCourtsQuery: any, useGetCourtQuery: any, useAddCourtPhotoMutation: any, useRemoveCourtPhotoMutation: any, useSuggestCourtCorrectionMutation: any, useListEventsQuery: any, useCreateEventMutation: any, useListCourtEventsQuery: any, useGetEventQuery: any, useDeleteDraftEventMutation: any, usePublishEventMutation: any, useFollowEventMutation: any, useUnfollowEventMutation: any, useListAnnouncementsQuery: any, useListNotificationsQuery: any, useCountUnreadNotificationsQuery: any, useMarkNotificationsReadMutation: any, useListNotificationTogglesQuery: any, useUpdateNotificationToggleMutation: any, useRegisterDeviceTokenMutation: any, useGetPaymentAvailabilityQuery: any, useListPaymentsQuery: any, useListSavedCardsQuery: any, useSaveCardMutation: any, useSetDefaultCardMutation: any, useRemoveSavedCardMutation: any, useGetLeaderboardQuery: any, useGetPlayerRatingsQuery: any, useListRatingHistoryQuery: any, useListRegistrationsQuery: any, useCreateRegistrationMutation: any, useGetRegistrationSummaryQuery: any, useAddGuestRegistrationsMutation: any, useCreateRegistrationExportMutation: any, useApproveRegistrationMutation: any, useRefundRegistrationMutation: any, useMoveRegistrationToWaitlistMutation: any, useReleaseRegistrationMutation: any, useUpdateAttendanceMutation: any, useListEntriesQuery: any, useGetViewerRegistrationQuery: any, useCancelRegistrationMutation: any, useUpdateRegistrationLineupMutation: any, useLeaveLineupMutation: any, useUpdateAutoChargeMutation: any, useListFreeAgentsQuery: any, useJoinFreeAgentsMutation: any, useLeaveFreeAgentsMutation: any, useInviteFreeAgentMutation: any, useListTeamsQuery: any, useCreateTeamMutation: any, useGetTeamPreviewQuery: any, useJoinTeamMutation: any, useGetTeamQuery: any, useRenameTeamMutation: any, useDisbandTeamMutation: any, useResetShareCodeMutation: any, useInviteTeamMemberMutation: any, useAcceptTeamInvitationMutation: any, useUpdateTeamMemberMutation: any, useRemoveTeamMemberMutation: any, useGetCurrentUserQuery: any, useUpdateProfileMutation: any, useRequestRoleMutation: any, useSearchCitiesQuery: any;
+export declare const useSendSignInEmailMutation: any, useSignInWithCodeMutation: any, useSignInWithLinkMutation: any, useSignOutMutation: any, useListCourtIdsFreeTodayQuery: any, useGetCourtAvailabilityQuery: any, useListCourtSlotsQuery: any, useUpdateSlotAlertMutation: any, useCreateBookingMutation: any, useGetBookingQuery: any, useCancelBookingMutation: any, useRefundBookingMutation: any, useUpdateCourtMutation: any, useGetCourtQuery: any, useListCourtBookingsQuery: any, useListCourtBlocksQuery: any, useCreateCourtBlockMutation: any, useDeleteCourtBlockMutation: any, useGetCheckoutQuery: any, usePayForPurchaseMutation: any, useListCourtsQuery: any, useCreateCourtMutation: any, useListRetiredCourtsQuery: any, useAddCourtPhotoMutation: any, useRemoveCourtPhotoMutation: any, useSuggestCourtCorrectionMutation: any, useListEventsQuery: any, useCreateEventMutation: any, useListCourtEventsQuery: any, useGetEventQuery: any, useDeleteDraftEventMutation: any, usePublishEventMutation: any, useFollowEventMutation: any, useUnfollowEventMutation: any, useListAnnouncementsQuery: any, useListNotificationsQuery: any, useCountUnreadNotificationsQuery: any, useMarkNotificationsReadMutation: any, useListNotificationTogglesQuery: any, useUpdateNotificationToggleMutation: any, useRegisterDeviceTokenMutation: any, useGetPaymentAvailabilityQuery: any, useListPaymentsQuery: any, useListSavedCardsQuery: any, useSaveCardMutation: any, useSetDefaultCardMutation: any, useRemoveSavedCardMutation: any, useGetLeaderboardQuery: any, useGetPlayerRatingsQuery: any, useListRatingHistoryQuery: any, useListRegistrationsQuery: any, useCreateRegistrationMutation: any, useGetRegistrationSummaryQuery: any, useAddGuestRegistrationsMutation: any, useCreateRegistrationExportMutation: any, useApproveRegistrationMutation: any, useRefundRegistrationMutation: any, useMoveRegistrationToWaitlistMutation: any, useReleaseRegistrationMutation: any, useUpdateAttendanceMutation: any, useListEntriesQuery: any, useGetViewerRegistrationQuery: any, useCancelRegistrationMutation: any, useUpdateRegistrationLineupMutation: any, useLeaveLineupMutation: any, useUpdateAutoChargeMutation: any, useListFreeAgentsQuery: any, useJoinFreeAgentsMutation: any, useLeaveFreeAgentsMutation: any, useInviteFreeAgentMutation: any, useListTeamsQuery: any, useCreateTeamMutation: any, useGetTeamPreviewQuery: any, useJoinTeamMutation: any, useGetTeamQuery: any, useRenameTeamMutation: any, useDisbandTeamMutation: any, useResetShareCodeMutation: any, useInviteTeamMemberMutation: any, useAcceptTeamInvitationMutation: any, useUpdateTeamMemberMutation: any, useRemoveTeamMemberMutation: any, useGetCurrentUserQuery: any, useUpdateProfileMutation: any, useRequestRoleMutation: any, useSearchCitiesQuery: any;

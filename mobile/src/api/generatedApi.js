@@ -1,12 +1,12 @@
 import { baseApi as api } from './baseApi';
 export const addTagTypes = [
-    'payments',
-    'cards',
+    'bookings',
     'agenda',
+    'payments',
+    'courts',
+    'cards',
     'events',
     'registrations',
-    'bookings',
-    'courts',
     'sessions',
     'coaches',
     'admin',
@@ -43,6 +43,111 @@ const injectedRtkApi = api
         signOut: build.mutation({
             query: () => ({ url: `/api/auth/session`, method: 'DELETE' }),
             invalidatesTags: [],
+        }),
+        listCourtIdsFreeToday: build.query({
+            query: () => ({ url: `/api/courts-free-today` }),
+            providesTags: ['bookings'],
+        }),
+        getCourtAvailability: build.query({
+            query: (queryArg) => ({
+                url: `/api/courts/${encodeURIComponent(String(queryArg.courtId))}/availability`,
+            }),
+            providesTags: ['bookings'],
+        }),
+        listCourtSlots: build.query({
+            query: (queryArg) => ({
+                url: `/api/courts/${encodeURIComponent(String(queryArg.courtId))}/slots`,
+                params: {
+                    date: queryArg.date,
+                },
+            }),
+            providesTags: ['bookings'],
+        }),
+        updateSlotAlert: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/courts/${encodeURIComponent(String(queryArg.courtId))}/slot-alert`,
+                method: 'PUT',
+                body: queryArg.slotAlertUpdate,
+            }),
+            invalidatesTags: ['bookings'],
+        }),
+        createBooking: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/bookings`,
+                method: 'POST',
+                body: queryArg.bookingCreate,
+            }),
+            invalidatesTags: ['bookings', 'agenda'],
+        }),
+        getBooking: build.query({
+            query: (queryArg) => ({
+                url: `/api/bookings/${encodeURIComponent(String(queryArg.bookingId))}`,
+            }),
+            providesTags: ['bookings'],
+        }),
+        cancelBooking: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/bookings/${encodeURIComponent(String(queryArg.bookingId))}/cancel`,
+                method: 'POST',
+            }),
+            invalidatesTags: ['bookings', 'agenda', 'payments'],
+        }),
+        refundBooking: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/bookings/${encodeURIComponent(String(queryArg.bookingId))}/refund`,
+                method: 'POST',
+            }),
+            invalidatesTags: ['bookings'],
+        }),
+        updateCourt: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/courts/${encodeURIComponent(String(queryArg.courtId))}`,
+                method: 'PUT',
+                body: queryArg.courtUpdate,
+            }),
+            invalidatesTags: ['courts', 'bookings'],
+        }),
+        getCourt: build.query({
+            query: (queryArg) => ({
+                url: `/api/courts/${encodeURIComponent(String(queryArg.courtId))}`,
+            }),
+            providesTags: ['courts'],
+        }),
+        listCourtBookings: build.query({
+            query: (queryArg) => ({
+                url: `/api/courts/${encodeURIComponent(String(queryArg.courtId))}/bookings`,
+                params: {
+                    isPast: queryArg.isPast,
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ['bookings'],
+        }),
+        listCourtBlocks: build.query({
+            query: (queryArg) => ({
+                url: `/api/courts/${encodeURIComponent(String(queryArg.courtId))}/blocks`,
+                params: {
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ['bookings'],
+        }),
+        createCourtBlock: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/courts/${encodeURIComponent(String(queryArg.courtId))}/blocks`,
+                method: 'POST',
+                body: queryArg.courtBlockCreate,
+            }),
+            invalidatesTags: ['bookings'],
+        }),
+        deleteCourtBlock: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/courts/${encodeURIComponent(String(queryArg.courtId))}/blocks/${encodeURIComponent(String(queryArg.blockId))}`,
+                method: 'DELETE',
+            }),
+            invalidatesTags: ['bookings'],
         }),
         getCheckout: build.query({
             query: (queryArg) => ({
@@ -89,12 +194,6 @@ const injectedRtkApi = api
                     cursor: queryArg.cursor,
                     limit: queryArg.limit,
                 },
-            }),
-            providesTags: ['courts'],
-        }),
-        getCourt: build.query({
-            query: (queryArg) => ({
-                url: `/api/courts/${encodeURIComponent(String(queryArg.courtId))}`,
             }),
             providesTags: ['courts'],
         }),
@@ -582,4 +681,4 @@ const injectedRtkApi = api
     overrideExisting: false,
 });
 export { injectedRtkApi as api };
-export const { useSendSignInEmailMutation, useSignInWithCodeMutation, useSignInWithLinkMutation, useSignOutMutation, useGetCheckoutQuery, usePayForPurchaseMutation, useListCourtsQuery, useCreateCourtMutation, useListRetiredCourtsQuery, useGetCourtQuery, useAddCourtPhotoMutation, useRemoveCourtPhotoMutation, useSuggestCourtCorrectionMutation, useListEventsQuery, useCreateEventMutation, useListCourtEventsQuery, useGetEventQuery, useDeleteDraftEventMutation, usePublishEventMutation, useFollowEventMutation, useUnfollowEventMutation, useListAnnouncementsQuery, useListNotificationsQuery, useCountUnreadNotificationsQuery, useMarkNotificationsReadMutation, useListNotificationTogglesQuery, useUpdateNotificationToggleMutation, useRegisterDeviceTokenMutation, useGetPaymentAvailabilityQuery, useListPaymentsQuery, useListSavedCardsQuery, useSaveCardMutation, useSetDefaultCardMutation, useRemoveSavedCardMutation, useGetLeaderboardQuery, useGetPlayerRatingsQuery, useListRatingHistoryQuery, useListRegistrationsQuery, useCreateRegistrationMutation, useGetRegistrationSummaryQuery, useAddGuestRegistrationsMutation, useCreateRegistrationExportMutation, useApproveRegistrationMutation, useRefundRegistrationMutation, useMoveRegistrationToWaitlistMutation, useReleaseRegistrationMutation, useUpdateAttendanceMutation, useListEntriesQuery, useGetViewerRegistrationQuery, useCancelRegistrationMutation, useUpdateRegistrationLineupMutation, useLeaveLineupMutation, useUpdateAutoChargeMutation, useListFreeAgentsQuery, useJoinFreeAgentsMutation, useLeaveFreeAgentsMutation, useInviteFreeAgentMutation, useListTeamsQuery, useCreateTeamMutation, useGetTeamPreviewQuery, useJoinTeamMutation, useGetTeamQuery, useRenameTeamMutation, useDisbandTeamMutation, useResetShareCodeMutation, useInviteTeamMemberMutation, useAcceptTeamInvitationMutation, useUpdateTeamMemberMutation, useRemoveTeamMemberMutation, useGetCurrentUserQuery, useUpdateProfileMutation, useRequestRoleMutation, useSearchCitiesQuery, } = injectedRtkApi;
+export const { useSendSignInEmailMutation, useSignInWithCodeMutation, useSignInWithLinkMutation, useSignOutMutation, useListCourtIdsFreeTodayQuery, useGetCourtAvailabilityQuery, useListCourtSlotsQuery, useUpdateSlotAlertMutation, useCreateBookingMutation, useGetBookingQuery, useCancelBookingMutation, useRefundBookingMutation, useUpdateCourtMutation, useGetCourtQuery, useListCourtBookingsQuery, useListCourtBlocksQuery, useCreateCourtBlockMutation, useDeleteCourtBlockMutation, useGetCheckoutQuery, usePayForPurchaseMutation, useListCourtsQuery, useCreateCourtMutation, useListRetiredCourtsQuery, useAddCourtPhotoMutation, useRemoveCourtPhotoMutation, useSuggestCourtCorrectionMutation, useListEventsQuery, useCreateEventMutation, useListCourtEventsQuery, useGetEventQuery, useDeleteDraftEventMutation, usePublishEventMutation, useFollowEventMutation, useUnfollowEventMutation, useListAnnouncementsQuery, useListNotificationsQuery, useCountUnreadNotificationsQuery, useMarkNotificationsReadMutation, useListNotificationTogglesQuery, useUpdateNotificationToggleMutation, useRegisterDeviceTokenMutation, useGetPaymentAvailabilityQuery, useListPaymentsQuery, useListSavedCardsQuery, useSaveCardMutation, useSetDefaultCardMutation, useRemoveSavedCardMutation, useGetLeaderboardQuery, useGetPlayerRatingsQuery, useListRatingHistoryQuery, useListRegistrationsQuery, useCreateRegistrationMutation, useGetRegistrationSummaryQuery, useAddGuestRegistrationsMutation, useCreateRegistrationExportMutation, useApproveRegistrationMutation, useRefundRegistrationMutation, useMoveRegistrationToWaitlistMutation, useReleaseRegistrationMutation, useUpdateAttendanceMutation, useListEntriesQuery, useGetViewerRegistrationQuery, useCancelRegistrationMutation, useUpdateRegistrationLineupMutation, useLeaveLineupMutation, useUpdateAutoChargeMutation, useListFreeAgentsQuery, useJoinFreeAgentsMutation, useLeaveFreeAgentsMutation, useInviteFreeAgentMutation, useListTeamsQuery, useCreateTeamMutation, useGetTeamPreviewQuery, useJoinTeamMutation, useGetTeamQuery, useRenameTeamMutation, useDisbandTeamMutation, useResetShareCodeMutation, useInviteTeamMemberMutation, useAcceptTeamInvitationMutation, useUpdateTeamMemberMutation, useRemoveTeamMemberMutation, useGetCurrentUserQuery, useUpdateProfileMutation, useRequestRoleMutation, useSearchCitiesQuery, } = injectedRtkApi;
