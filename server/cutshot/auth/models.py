@@ -37,3 +37,14 @@ class SignInChallenge(Base):
     failed_attempt_count: Mapped[int] = mapped_column(default=0)
     is_redeemed: Mapped[bool] = mapped_column(default=False)
     expires_at: Mapped[datetime]
+
+
+class ProviderIdentity(Base):
+    """An Apple or Google account that signs in as `user_id`."""
+
+    __tablename__ = "provider_identities"
+
+    provider: Mapped[ProviderName] = mapped_column(primary_key=True)
+    subject: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    refresh_token: Mapped[str | None]
