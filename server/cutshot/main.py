@@ -9,6 +9,7 @@ from cutshot.core.realtime import create_socket_server
 from cutshot.core.settings import Settings
 from cutshot.integrations import Integrations
 from cutshot.integrations.file_storage import LocalFileStorage
+from cutshot.integrations.identity import create_identity_providers
 from cutshot.integrations.mail import SmtpMailer
 from cutshot.integrations.push import SocketPushService
 
@@ -20,6 +21,7 @@ def create_production_app() -> FastAPI:
     integrations = Integrations(
         clock=SystemClock(),
         file_storage=LocalFileStorage(settings.upload_directory),
+        identity_providers=create_identity_providers(settings),
         mailer=SmtpMailer(settings),
         push_service=SocketPushService(socket_server),
         socket_server=socket_server,

@@ -9,7 +9,9 @@ from cutshot.core.realtime import create_socket_server
 from cutshot.core.settings import Settings
 from cutshot.integrations import Integrations
 from cutshot.integrations.file_storage import LocalFileStorage
+from cutshot.integrations.identity import ProviderName
 from dev.fakes.clock import AdjustableClock
+from dev.fakes.identity import FakeIdentityProvider
 from dev.fakes.mail import InMemoryMailer
 from dev.fakes.payment_processor import FakePaymentProcessor
 from dev.fakes.push import RecordingPushService
@@ -46,6 +48,7 @@ def create_dev_integrations(settings: Settings) -> DevIntegrations:
     return DevIntegrations(
         clock=AdjustableClock(),
         file_storage=LocalFileStorage(settings.upload_directory),
+        identity_providers={name: FakeIdentityProvider() for name in ProviderName},
         mailer=InMemoryMailer(),
         payment_processor=FakePaymentProcessor(settings),
         push_service=RecordingPushService(socket_server),

@@ -115,5 +115,9 @@ async def redeem_link(context: Context, link_token: str) -> User:
     return await get_or_create_user(context, challenge.email)
 
 
+async def delete_challenges(context: Context, email: str) -> None:
+    await context.session.execute(delete(SignInChallenge).where(SignInChallenge.email == email))
+
+
 async def delete_expired_challenges(context: Context) -> None:
     await context.session.execute(delete(SignInChallenge).where(SignInChallenge.expires_at <= context.now))

@@ -5,6 +5,7 @@ from sqlalchemy import BigInteger, ForeignKey, Identity
 from sqlalchemy.orm import Mapped, mapped_column
 
 from cutshot.core.database import Base, UuidPrimaryKey
+from cutshot.integrations.identity import ProviderName
 
 
 class UserSession(Base):

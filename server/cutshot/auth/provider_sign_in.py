@@ -20,7 +20,9 @@ async def get_or_create_identity_user(
     context: Context, provider_name: ProviderName, identity: VerifiedIdentity
 ) -> User:
     # Serialize first sign-ins of one subject, so that they create one account.
-    await context.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(identity.subject, 0))))
+    await context.session.execute(
+        select(func.pg_advisory_xact_lock(func.hashtextextended(identity.subject, 0)))
+    )
     if stored_identity := await context.session.get(ProviderIdentity, (provider_name, identity.subject)):
         return await context.session.get_one(User, stored_identity.user_id)
     if identity.email:

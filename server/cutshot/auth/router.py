@@ -1,8 +1,8 @@
 from fastapi import APIRouter, Request
 
-from cutshot.auth import email_sign_in, sessions
+from cutshot.auth import email_sign_in, provider_sign_in, sessions
 from cutshot.auth.dependencies import CurrentPrincipal
-from cutshot.auth.schemas import CodeSignIn, LinkSignIn, SessionResponse, SignInEmailRequest
+from cutshot.auth.schemas import CodeSignIn, LinkSignIn, ProviderSignIn, SessionResponse, SignInEmailRequest
 from cutshot.context import ContextDep
 
 router = APIRouter(prefix="/auth")
@@ -22,6 +22,12 @@ async def sign_in_with_code(context: ContextDep, body: CodeSignIn) -> SessionRes
 @router.post("/link")
 async def sign_in_with_link(context: ContextDep, body: LinkSignIn) -> SessionResponse:
     user = await email_sign_in.redeem_link(context, body.token)
+    return await sessions.start_session(context, user)
+
+
+@router.post("/provider")
+async def sign_in_with_provider(context: ContextDep, body: ProviderSignIn) -> SessionResponse:
+    user = await provider_sign_in.redeem_id_token(context, body)
     return await sessions.start_session(context, user)
 
 

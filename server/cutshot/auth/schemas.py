@@ -3,6 +3,7 @@ from typing import Annotated
 from pydantic import AfterValidator, EmailStr, Field
 
 from cutshot.core.schemas import ApiModel
+from cutshot.integrations.identity import ProviderName
 from cutshot.users.schemas import CurrentUserResponse
 from cutshot.users.service import normalize_email
 
@@ -21,6 +22,14 @@ class CodeSignIn(SignInEmailRequest):
 
 class LinkSignIn(ApiModel):
     token: str = Field(max_length=200)
+
+
+class ProviderSignIn(ApiModel):
+    provider: ProviderName
+    id_token: str = Field(max_length=8000)
+    nonce: str | None = Field(default=None, max_length=200)
+    authorization_code: str | None = Field(default=None, max_length=1000)
+    display_name: str | None = Field(default=None, max_length=500)
 
 
 class SessionResponse(ApiModel):

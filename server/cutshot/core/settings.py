@@ -23,6 +23,14 @@ class Settings(DatabaseSettings):
     # Players at one venue share the public address of its Wi-Fi network.
     sign_in_emails_per_client: int = 60
 
+    apple_bundle_id: str = "app.cutshot"
+    # The Sign in with Apple key is needed only to revoke a token at account deletion.
+    apple_team_id: str = ""
+    apple_key_id: str = ""
+    apple_private_key: SecretStr | None = None
+    # Comma-separated. Without any, Google sign-in is unavailable.
+    google_client_ids: str = ""
+
     mail_sender: str
     smtp_host: str
     smtp_port: int = 587

@@ -1,9 +1,11 @@
+from collections.abc import Mapping
 from dataclasses import dataclass
 
 import socketio
 
 from cutshot.core.clock import Clock
 from cutshot.integrations.file_storage import FileStorage
+from cutshot.integrations.identity import IdentityProvider, ProviderName
 from cutshot.integrations.mail import Mailer
 from cutshot.integrations.payment_processor import PaymentProcessor
 from cutshot.integrations.push import PushService
@@ -15,6 +17,7 @@ class Integrations:
 
     clock: Clock
     file_storage: FileStorage
+    identity_providers: Mapping[ProviderName, IdentityProvider]
     mailer: Mailer
     # Without one, only free and in-person payment are offered.
     payment_processor: PaymentProcessor | None = None

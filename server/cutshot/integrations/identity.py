@@ -58,11 +58,11 @@ class TokenDecoder:
 
     async def decode_claims(self, id_token: str) -> dict[str, Any]:
         try:
-            # PyJWKClient blocks. It fetches the keys again when a token names an unknown one.
+            # PyJWKClient blocks. A token that names an unknown key makes it fetch again, at most every 30 s.
             key = await asyncio.to_thread(self.key_client.get_signing_key_from_jwt, id_token)
             return jwt.decode(
                 id_token,
-                key.key,
+                key,
                 algorithms=["RS256"],
                 audience=self.audiences,
                 issuer=self.issuers,
@@ -93,7 +93,9 @@ class AppleIdentityProvider:
         return VerifiedIdentity(claims["sub"], get_verified_email(claims))
 
     async def fetch_refresh_token(self, authorization_code: str) -> str | None:
-        response = await self.post_form("/auth/token", grant_type="authorization_code", code=authorization_code)
+        response = await self.post_form(
+            "/auth/token", grant_type="authorization_code", code=authorization_code
+        )
         return str(response.json()["refresh_token"]) if response else None
 
     async def revoke_token(self, refresh_token: str) -> None:
@@ -112,9 +114,8 @@ class AppleIdentityProvider:
             "iat": now,
             "exp": now + CLIENT_SECRET_LIFETIME_SECONDS,
         }
-        client_secret = jwt.encode(
-            claims, settings.apple_private_key.get_secret_value(), "ES256", {"kid": settings.apple_key_id}
-        )
+        private_key = jwt.Key.load(settings.apple_private_key.get_secret_value(), "ES256")
+        client_secret = jwt.encode(claims, private_key, "ES256", {"kid": settings.apple_key_id})
         form = {"client_id": settings.apple_bundle_id, "client_secret": client_secret, **fields}
         async with httpx.AsyncClient(base_url=self.base_url, timeout=REQUEST_TIMEOUT_SECONDS) as client:
             return (await client.post(path, data=form)).raise_for_status()

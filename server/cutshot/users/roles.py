@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
 from cutshot.context import Context
@@ -31,6 +32,10 @@ async def request_role(context: Context, user: User, role: Role, note: str) -> N
         .values(user_id=user.id, role=role, **values)
         .on_conflict_do_update(index_elements=["user_id", "role"], set_=values)
     )
+
+
+async def remove_user_data(context: Context, user_id: UUID) -> None:
+    await context.session.execute(delete(RoleRequest).where(RoleRequest.user_id == user_id))
 
 
 async def decide_role_request(

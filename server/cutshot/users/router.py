@@ -1,10 +1,11 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, UploadFile
 
-from cutshot.auth.dependencies import SignedInUser
+from cutshot.auth.dependencies import CurrentUser, SignedInUser
 from cutshot.context import ContextDep
-from cutshot.users import cities, roles, service
+from cutshot.core.images import MAX_IMAGE_BYTES
+from cutshot.users import cities, photos, roles, service
 from cutshot.users.schemas import CityResponse, CurrentUserResponse, ProfileUpdate, RoleRequestCreate
 
 router = APIRouter()
@@ -19,6 +20,16 @@ async def get_current_user(context: ContextDep, user: SignedInUser) -> CurrentUs
 async def update_profile(context: ContextDep, user: SignedInUser, body: ProfileUpdate) -> CurrentUserResponse:
     await service.update_profile(context, user, body)
     return await service.build_current_user_response(context, user)
+
+
+@router.put("/me/photo", status_code=204, tags=["me"], max_body_size=MAX_IMAGE_BYTES)
+async def update_profile_photo(context: ContextDep, user: CurrentUser, file: UploadFile) -> None:
+    await photos.replace_photo(context, user, file.file)
+
+
+@router.delete("/me/photo", status_code=204, tags=["me"])
+async def remove_profile_photo(context: ContextDep, user: CurrentUser) -> None:
+    photos.remove_photo(context, user)
 
 
 @router.post("/me/role-requests", status_code=204, tags=["me"])

@@ -38,6 +38,13 @@ async def get_or_create_user(context: Context, email: str) -> User:
     return (await context.session.scalars(select(User).where(User.email == email))).one()
 
 
+async def create_user_without_email(context: Context) -> User:
+    user = User(roles=[Role.PLAYER], created_at=context.now)
+    context.session.add(user)
+    await context.session.flush()
+    return user
+
+
 async def update_profile(context: Context, user: User, profile: ProfileUpdate) -> None:
     user.home_city_id = get_city_or_raise(profile.home_city_id).id
     user.display_name = profile.display_name
