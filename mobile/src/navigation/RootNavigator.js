@@ -7,6 +7,7 @@ import { LaunchScreen } from '../features/auth/screens/LaunchScreen';
 import { profileSetupScreens, signedOutScreens } from '../features/auth/routes';
 import { useServices } from '../services/ServicesContext';
 import { SocketListener } from '../services/SocketListener';
+import { useUsageCounts } from '../services/useUsageCounts';
 import { selectSessionStatus } from '../store/sessionSlice';
 import { useNavigationTheme } from '../theme';
 import { DeepLinkListener } from './DeepLinkListener';
@@ -25,14 +26,19 @@ const SCREENS_BY_SESSION_STATUS = {
 function SessionNavigator({ sessionStatus }) {
   const navigationTheme = useNavigationTheme();
   const [routeNames, setRouteNames] = useState([]);
-  const updateRouteNames = () => setRouteNames(navigationRef.getRootState().routeNames);
+  const countScreenView = useUsageCounts();
+
+  function handleStateChange() {
+    setRouteNames(navigationRef.getRootState().routeNames);
+    countScreenView(navigationRef.getCurrentRoute());
+  }
 
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={navigationTheme}
-      onReady={updateRouteNames}
-      onStateChange={updateRouteNames}
+      onReady={handleStateChange}
+      onStateChange={handleStateChange}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Group navigationKey={sessionStatus}>

@@ -21,7 +21,9 @@ class QueueHandler:
 
 def build_role_handler(role: Role) -> QueueHandler:
     return QueueHandler(
-        partial(role_reviews.count_items, role), partial(role_reviews.list_items, role), role_reviews.decide_item
+        partial(role_reviews.count_items, role),
+        partial(role_reviews.list_items, role),
+        role_reviews.decide_item,
     )
 
 

@@ -40,6 +40,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_courts_name_id"), "courts", ["name", "id"], unique=False)
     op.create_table(
+        "daily_event_counts",
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("event_name", sa.Text(), nullable=False),
+        sa.Column("event_count", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("day", "event_name", name=op.f("pk_daily_event_counts")),
+    )
+    op.create_table(
         "removed_cards",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("payment_method_id", sa.Text(), nullable=False),
@@ -437,6 +444,20 @@ def upgrade() -> None:
         op.f("ix_payments_user_id_paid_at_id"), "payments", ["user_id", "paid_at", "id"], unique=False
     )
     op.create_table(
+        "provider_identities",
+        sa.Column(
+            "provider",
+            sa.Enum("apple", "google", name="providername", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("refresh_token", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_provider_identities_user_id")),
+        sa.PrimaryKeyConstraint("provider", "subject", name=op.f("pk_provider_identities")),
+    )
+    op.create_index(op.f("ix_provider_identities_user_id"), "provider_identities", ["user_id"], unique=False)
+    op.create_table(
         "rating_history",
         sa.Column(
             "division",
@@ -813,6 +834,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_rating_history_user_id_division_sequence"), table_name="rating_history")
     op.drop_index(op.f("ix_rating_history_match_id"), table_name="rating_history")
     op.drop_table("rating_history")
+    op.drop_index(op.f("ix_provider_identities_user_id"), table_name="provider_identities")
+    op.drop_table("provider_identities")
     op.drop_index(op.f("ix_payments_user_id_paid_at_id"), table_name="payments")
     op.drop_index(op.f("ix_payments_source_id"), table_name="payments")
     op.drop_index(
@@ -880,5 +903,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sign_in_challenges_client_hash"), table_name="sign_in_challenges")
     op.drop_table("sign_in_challenges")
     op.drop_table("removed_cards")
+    op.drop_table("daily_event_counts")
     op.drop_index(op.f("ix_courts_name_id"), table_name="courts")
     op.drop_table("courts")

@@ -153,7 +153,5 @@ async def test_account_deletion_revokes_apple_refresh_token(
 
     form = provider_server.posted_forms["/auth/revoke"]
     public_key = jwt.Key.load(private_key.public_key(), "ES256")
-    claims = jwt.decode(
-        form["client_secret"], public_key, ["ES256"], audience="https://appleid.apple.com"
-    )
+    claims = jwt.decode(form["client_secret"], public_key, ["ES256"], audience="https://appleid.apple.com")
     assert (form["token"], claims["sub"]) == ("apple-refresh-token", "app.cutshot")

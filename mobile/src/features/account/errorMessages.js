@@ -1,1 +1,3 @@
-export default {};
+export default {
+  has_open_events: 'Complete or cancel your open events first.',
+};

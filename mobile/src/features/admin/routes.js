@@ -1,3 +1,5 @@
+import { AdminReviewScreen } from './screens/AdminReviewScreen';
+
 export default {
-  screens: [],
+  screens: [{ name: 'AdminReview', component: AdminReviewScreen, path: 'admin' }],
 };

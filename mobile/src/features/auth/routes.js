@@ -1,3 +1,4 @@
+import { PrivacyScreen } from '../account/screens/PrivacyScreen';
 import { CurrentUserListener } from './components/CurrentUserListener';
 import { ProfileSetupScreen } from './screens/ProfileSetupScreen';
 import { SignInLinkScreen } from './screens/SignInLinkScreen';
@@ -8,6 +9,7 @@ export const signedOutScreens = [
   { name: 'SignIn', component: SignInScreen },
   { name: 'VerifyCode', component: VerifyCodeScreen },
   { name: 'SignInLink', component: SignInLinkScreen },
+  { name: 'Privacy', component: PrivacyScreen },
 ];
 
 export const profileSetupScreens = [{ name: 'ProfileSetup', component: ProfileSetupScreen }];

@@ -14,6 +14,7 @@ import {
   Touchable,
 } from '../../../components';
 import { makeStyles } from '../../../theme';
+import { ProviderButtons } from '../components/ProviderButtons';
 import { SignInCover } from '../components/SignInCover';
 
 const INVALID_EMAIL_MESSAGE = 'Enter an email address, like you@example.com.';
@@ -74,6 +75,7 @@ export function SignInScreen({ navigation }) {
             loading={isLoading}
             onPress={submitEmail}
           />
+          <ProviderButtons />
           <Touchable
             role="link"
             label="How we handle your data"
