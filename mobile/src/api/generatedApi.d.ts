@@ -1,6 +1,37 @@
-export declare const addTagTypes: readonly ["bookings", "agenda", "payments", "courts", "cards", "events", "registrations", "sessions", "coaches", "admin", "notifications", "notificationToggles", "ratings", "payouts", "teams", "matches", "me"];
-declare const injectedRtkApi: import("@reduxjs/toolkit/query").Api<typeof import("./baseQuery").baseQuery, import("@reduxjs/toolkit/query").UpdateDefinitions<{}, "bookings" | "agenda" | "payments" | "courts" | "cards" | "events" | "registrations" | "sessions" | "coaches" | "admin" | "notifications" | "notificationToggles" | "ratings" | "payouts" | "teams" | "matches" | "me", never> & import("@reduxjs/toolkit/query").EndpointDefinitions, "api", "bookings" | "agenda" | "payments" | "courts" | "cards" | "events" | "registrations" | "sessions" | "coaches" | "admin" | "notifications" | "notificationToggles" | "ratings" | "payouts" | "teams" | "matches" | "me", import("@reduxjs/toolkit/query/react").ReactApiModules>;
+export declare const addTagTypes: readonly ["events", "payouts", "me", "admin", "coaches", "bookings", "agenda", "payments", "courts", "cards", "registrations", "sessions", "notifications", "notificationToggles", "ratings", "teams", "matches"];
+declare const injectedRtkApi: import("@reduxjs/toolkit/query").Api<typeof import("./baseQuery").baseQuery, import("@reduxjs/toolkit/query").UpdateDefinitions<{}, "events" | "payouts" | "me" | "admin" | "coaches" | "bookings" | "agenda" | "payments" | "courts" | "cards" | "registrations" | "sessions" | "notifications" | "notificationToggles" | "ratings" | "teams" | "matches", never> & import("@reduxjs/toolkit/query").EndpointDefinitions, "api", "events" | "payouts" | "me" | "admin" | "coaches" | "bookings" | "agenda" | "payments" | "courts" | "cards" | "registrations" | "sessions" | "notifications" | "notificationToggles" | "ratings" | "teams" | "matches", import("@reduxjs/toolkit/query/react").ReactApiModules>;
 export { injectedRtkApi as api };
+export type CheckAccountDeletionApiResponse = DeletionCheck;
+export type CheckAccountDeletionApiArg = void;
+export type GetCurrentUserApiResponse = CurrentUserResponse;
+export type GetCurrentUserApiArg = void;
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
+export type GetContactApiResponse = ContactResponse;
+export type GetContactApiArg = void;
+export type CountReviewItemsApiResponse = {
+    [key: string]: number;
+};
+export type CountReviewItemsApiArg = void;
+export type ListReviewItemsApiResponse = PageReviewItem;
+export type ListReviewItemsApiArg = {
+    queue: ReviewQueue;
+    cursor?: string | null;
+    limit?: number;
+};
+export type DecideReviewItemApiResponse = unknown;
+export type DecideReviewItemApiArg = {
+    queue: ReviewQueue;
+    itemId: string;
+    reviewDecision: ReviewDecision;
+};
+export type AddEventCountsApiResponse = unknown;
+export type AddEventCountsApiArg = {
+    analyticsBatch: AnalyticsBatch;
+};
+export type ListEventCountsApiResponse = 
+/** status 200 Successful Response */ DailyEventCountResponse[];
+export type ListEventCountsApiArg = void;
 export type SendSignInEmailApiResponse = unknown;
 export type SendSignInEmailApiArg = {
     signInEmailRequest: SignInEmailRequest;
@@ -12,6 +43,10 @@ export type SignInWithCodeApiArg = {
 export type SignInWithLinkApiResponse = SessionResponse;
 export type SignInWithLinkApiArg = {
     linkSignIn: LinkSignIn;
+};
+export type SignInWithProviderApiResponse = SessionResponse;
+export type SignInWithProviderApiArg = {
+    providerSignIn: ProviderSignIn;
 };
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
@@ -395,12 +430,16 @@ export type RemoveTeamMemberApiArg = {
     teamId: string;
     userId: string;
 };
-export type GetCurrentUserApiResponse = CurrentUserResponse;
-export type GetCurrentUserApiArg = void;
 export type UpdateProfileApiResponse = CurrentUserResponse;
 export type UpdateProfileApiArg = {
     profileUpdate: ProfileUpdate;
 };
+export type UpdateProfilePhotoApiResponse = unknown;
+export type UpdateProfilePhotoApiArg = {
+    bodyUpdateProfilePhoto: BodyUpdateProfilePhoto;
+};
+export type RemoveProfilePhotoApiResponse = unknown;
+export type RemoveProfilePhotoApiArg = void;
 export type RequestRoleApiResponse = unknown;
 export type RequestRoleApiArg = {
     roleRequestCreate: RoleRequestCreate;
@@ -409,15 +448,16 @@ export type SearchCitiesApiResponse = CityResponse[];
 export type SearchCitiesApiArg = {
     query?: string;
 };
+export type DeletionCheck = {
+    openEventCount: number;
+    unsentPayoutCents: number;
+};
 export type ErrorBody = {
     code: string;
     message: string;
     details: {
         [key: string]: any;
     };
-};
-export type SignInEmailRequest = {
-    email: string;
 };
 export type CityResponse = {
     id: number;
@@ -445,6 +485,51 @@ export type CurrentUserResponse = {
     isProfileComplete: boolean;
     roleRequests?: RoleRequestResponse[];
 };
+export type ContactResponse = {
+    email: string;
+};
+export type UserSummary = {
+    id: string;
+    displayName: string;
+    username: string | null;
+    photoUrl: string | null;
+};
+export type QuotedMessage = {
+    senderName: string;
+    body: string;
+};
+export type ReviewItem = {
+    id: string;
+    user: UserSummary;
+    text: string;
+    createdAt: string;
+    courtId?: string | null;
+    courtName?: string | null;
+    reportedUser?: UserSummary | null;
+    quotedMessages?: QuotedMessage[];
+};
+export type PageReviewItem = {
+    items: ReviewItem[];
+    nextCursor: string | null;
+};
+export type ReviewQueue = 'organizers' | 'coaches' | 'reports' | 'corrections';
+export type ReviewDecision = {
+    isApproved: boolean;
+    reason?: string;
+};
+export type AnalyticsBatch = {
+    counts: {
+        [key: string]: number;
+    };
+};
+export type DailyEventCountResponse = {
+    day: string;
+    eventName: string;
+    eventCount: number;
+};
+export type SignInEmailRequest = {
+    email: string;
+};
 export type SessionResponse = {
     token: string;
     user: CurrentUserResponse;
@@ -455,6 +540,14 @@ export type CodeSignIn = {
 };
 export type LinkSignIn = {
     token: string;
+};
+export type ProviderName = 'apple' | 'google';
+export type ProviderSignIn = {
+    provider: ProviderName;
+    idToken: string;
+    nonce?: string | null;
+    authorizationCode?: string | null;
+    displayName?: string | null;
 };
 export type DayAvailability = {
     date: string;
@@ -571,12 +664,6 @@ export type CourtUpdate = {
     pricePerSlotCents?: number | null;
     isRetired?: boolean;
     cancelBookingIds?: string[];
-};
-export type UserSummary = {
-    id: string;
-    displayName: string;
-    username: string | null;
-    photoUrl: string | null;
 };
 export type AdminBookingResponse = {
     id: string;
@@ -1088,8 +1175,11 @@ export type ProfileUpdate = {
     username: string;
     homeCityId: number;
 };
+export type BodyUpdateProfilePhoto = {
+    file: Blob;
+};
 export type RoleRequestCreate = {
     role: 'organizer' | 'coach';
     note?: string;
 };
-export declare const useSendSignInEmailMutation: any, useSignInWithCodeMutation: any, useSignInWithLinkMutation: any, useSignOutMutation: any, useListCourtIdsFreeTodayQuery: any, useGetCourtAvailabilityQuery: any, useListCourtSlotsQuery: any, useUpdateSlotAlertMutation: any, useCreateBookingMutation: any, useGetBookingQuery: any, useCancelBookingMutation: any, useRefundBookingMutation: any, useUpdateCourtMutation: any, useGetCourtQuery: any, useListCourtBookingsQuery: any, useListCourtBlocksQuery: any, useCreateCourtBlockMutation: any, useDeleteCourtBlockMutation: any, useGetCheckoutQuery: any, usePayForPurchaseMutation: any, useListCourtsQuery: any, useCreateCourtMutation: any, useListRetiredCourtsQuery: any, useAddCourtPhotoMutation: any, useRemoveCourtPhotoMutation: any, useSuggestCourtCorrectionMutation: any, useListEventsQuery: any, useCreateEventMutation: any, useListCourtEventsQuery: any, useGetEventQuery: any, useDeleteDraftEventMutation: any, usePublishEventMutation: any, useFollowEventMutation: any, useUnfollowEventMutation: any, useListAnnouncementsQuery: any, useListNotificationsQuery: any, useCountUnreadNotificationsQuery: any, useMarkNotificationsReadMutation: any, useListNotificationTogglesQuery: any, useUpdateNotificationToggleMutation: any, useRegisterDeviceTokenMutation: any, useGetPaymentAvailabilityQuery: any, useListPaymentsQuery: any, useListSavedCardsQuery: any, useSaveCardMutation: any, useSetDefaultCardMutation: any, useRemoveSavedCardMutation: any, useGetLeaderboardQuery: any, useGetPlayerRatingsQuery: any, useListRatingHistoryQuery: any, useListRegistrationsQuery: any, useCreateRegistrationMutation: any, useGetRegistrationSummaryQuery: any, useAddGuestRegistrationsMutation: any, useCreateRegistrationExportMutation: any, useApproveRegistrationMutation: any, useRefundRegistrationMutation: any, useMoveRegistrationToWaitlistMutation: any, useReleaseRegistrationMutation: any, useUpdateAttendanceMutation: any, useListEntriesQuery: any, useGetViewerRegistrationQuery: any, useCancelRegistrationMutation: any, useUpdateRegistrationLineupMutation: any, useLeaveLineupMutation: any, useUpdateAutoChargeMutation: any, useListFreeAgentsQuery: any, useJoinFreeAgentsMutation: any, useLeaveFreeAgentsMutation: any, useInviteFreeAgentMutation: any, useListTeamsQuery: any, useCreateTeamMutation: any, useGetTeamPreviewQuery: any, useJoinTeamMutation: any, useGetTeamQuery: any, useRenameTeamMutation: any, useDisbandTeamMutation: any, useResetShareCodeMutation: any, useInviteTeamMemberMutation: any, useAcceptTeamInvitationMutation: any, useUpdateTeamMemberMutation: any, useRemoveTeamMemberMutation: any, useGetCurrentUserQuery: any, useUpdateProfileMutation: any, useRequestRoleMutation: any, useSearchCitiesQuery: any;
+export declare const useCheckAccountDeletionQuery: any, useGetCurrentUserQuery: any, useDeleteAccountMutation: any, useGetContactQuery: any, useCountReviewItemsQuery: any, useListReviewItemsQuery: any, useDecideReviewItemMutation: any, useAddEventCountsMutation: any, useListEventCountsQuery: any, useSendSignInEmailMutation: any, useSignInWithCodeMutation: any, useSignInWithLinkMutation: any, useSignInWithProviderMutation: any, useSignOutMutation: any, useListCourtIdsFreeTodayQuery: any, useGetCourtAvailabilityQuery: any, useListCourtSlotsQuery: any, useUpdateSlotAlertMutation: any, useCreateBookingMutation: any, useGetBookingQuery: any, useCancelBookingMutation: any, useRefundBookingMutation: any, useUpdateCourtMutation: any, useGetCourtQuery: any, useListCourtBookingsQuery: any, useListCourtBlocksQuery: any, useCreateCourtBlockMutation: any, useDeleteCourtBlockMutation: any, useGetCheckoutQuery: any, usePayForPurchaseMutation: any, useListCourtsQuery: any, useCreateCourtMutation: any, useListRetiredCourtsQuery: any, useAddCourtPhotoMutation: any, useRemoveCourtPhotoMutation: any, useSuggestCourtCorrectionMutation: any, useListEventsQuery: any, useCreateEventMutation: any, useListCourtEventsQuery: any, useGetEventQuery: any, useDeleteDraftEventMutation: any, usePublishEventMutation: any, useFollowEventMutation: any, useUnfollowEventMutation: any, useListAnnouncementsQuery: any, useListNotificationsQuery: any, useCountUnreadNotificationsQuery: any, useMarkNotificationsReadMutation: any, useListNotificationTogglesQuery: any, useUpdateNotificationToggleMutation: any, useRegisterDeviceTokenMutation: any, useGetPaymentAvailabilityQuery: any, useListPaymentsQuery: any, useListSavedCardsQuery: any, useSaveCardMutation: any, useSetDefaultCardMutation: any, useRemoveSavedCardMutation: any, useGetLeaderboardQuery: any, useGetPlayerRatingsQuery: any, useListRatingHistoryQuery: any, useListRegistrationsQuery: any, useCreateRegistrationMutation: any, useGetRegistrationSummaryQuery: any, useAddGuestRegistrationsMutation: any, useCreateRegistrationExportMutation: any, useApproveRegistrationMutation: any, useRefundRegistrationMutation: any, useMoveRegistrationToWaitlistMutation: any, useReleaseRegistrationMutation: any, useUpdateAttendanceMutation: any, useListEntriesQuery: any, useGetViewerRegistrationQuery: any, useCancelRegistrationMutation: any, useUpdateRegistrationLineupMutation: any, useLeaveLineupMutation: any, useUpdateAutoChargeMutation: any, useListFreeAgentsQuery: any, useJoinFreeAgentsMutation: any, useLeaveFreeAgentsMutation: any, useInviteFreeAgentMutation: any, useListTeamsQuery: any, useCreateTeamMutation: any, useGetTeamPreviewQuery: any, useJoinTeamMutation: any, useGetTeamQuery: any, useRenameTeamMutation: any, useDisbandTeamMutation: any, useResetShareCodeMutation: any, useInviteTeamMemberMutation: any, useAcceptTeamInvitationMutation: any, useUpdateTeamMemberMutation: any, useRemoveTeamMemberMutation: any, useUpdateProfileMutation: any, useUpdateProfilePhotoMutation: any, useRemoveProfilePhotoMutation: any, useRequestRoleMutation: any, useSearchCitiesQuery: any;

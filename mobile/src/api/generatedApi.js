@@ -1,22 +1,22 @@
 import { baseApi as api } from './baseApi';
 export const addTagTypes = [
+    'events',
+    'payouts',
+    'me',
+    'admin',
+    'coaches',
     'bookings',
     'agenda',
     'payments',
     'courts',
     'cards',
-    'events',
     'registrations',
     'sessions',
-    'coaches',
-    'admin',
     'notifications',
     'notificationToggles',
     'ratings',
-    'payouts',
     'teams',
     'matches',
-    'me',
 ];
 const injectedRtkApi = api
     .enhanceEndpoints({
@@ -24,6 +24,56 @@ const injectedRtkApi = api
 })
     .injectEndpoints({
     endpoints: (build) => ({
+        checkAccountDeletion: build.query({
+            query: () => ({ url: `/api/me/deletion-check` }),
+            providesTags: ['events', 'payouts'],
+        }),
+        getCurrentUser: build.query({
+            query: () => ({ url: `/api/me` }),
+            providesTags: ['me'],
+        }),
+        deleteAccount: build.mutation({
+            query: () => ({ url: `/api/me`, method: 'DELETE' }),
+            invalidatesTags: [],
+        }),
+        getContact: build.query({
+            query: () => ({ url: `/api/contact` }),
+            providesTags: [],
+        }),
+        countReviewItems: build.query({
+            query: () => ({ url: `/api/admin/reviews` }),
+            providesTags: ['admin'],
+        }),
+        listReviewItems: build.query({
+            query: (queryArg) => ({
+                url: `/api/admin/reviews/${encodeURIComponent(String(queryArg.queue))}`,
+                params: {
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ['admin'],
+        }),
+        decideReviewItem: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/admin/reviews/${encodeURIComponent(String(queryArg.queue))}/${encodeURIComponent(String(queryArg.itemId))}/decision`,
+                method: 'POST',
+                body: queryArg.reviewDecision,
+            }),
+            invalidatesTags: ['admin', 'coaches'],
+        }),
+        addEventCounts: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/analytics`,
+                method: 'POST',
+                body: queryArg.analyticsBatch,
+            }),
+            invalidatesTags: [],
+        }),
+        listEventCounts: build.query({
+            query: () => ({ url: `/api/admin/analytics` }),
+            providesTags: [],
+        }),
         sendSignInEmail: build.mutation({
             query: (queryArg) => ({
                 url: `/api/auth/emails`,
@@ -38,6 +88,14 @@ const injectedRtkApi = api
         }),
         signInWithLink: build.mutation({
             query: (queryArg) => ({ url: `/api/auth/link`, method: 'POST', body: queryArg.linkSignIn }),
+            invalidatesTags: [],
+        }),
+        signInWithProvider: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/auth/provider`,
+                method: 'POST',
+                body: queryArg.providerSignIn,
+            }),
             invalidatesTags: [],
         }),
         signOut: build.mutation({
@@ -648,16 +706,24 @@ const injectedRtkApi = api
             }),
             invalidatesTags: ['teams', 'registrations', 'agenda'],
         }),
-        getCurrentUser: build.query({
-            query: () => ({ url: `/api/me` }),
-            providesTags: ['me'],
-        }),
         updateProfile: build.mutation({
             query: (queryArg) => ({
                 url: `/api/me/profile`,
                 method: 'PUT',
                 body: queryArg.profileUpdate,
             }),
+            invalidatesTags: ['me'],
+        }),
+        updateProfilePhoto: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/me/photo`,
+                method: 'PUT',
+                body: queryArg.bodyUpdateProfilePhoto,
+            }),
+            invalidatesTags: ['me'],
+        }),
+        removeProfilePhoto: build.mutation({
+            query: () => ({ url: `/api/me/photo`, method: 'DELETE' }),
             invalidatesTags: ['me'],
         }),
         requestRole: build.mutation({
@@ -681,4 +747,4 @@ const injectedRtkApi = api
     overrideExisting: false,
 });
 export { injectedRtkApi as api };
-export const { useSendSignInEmailMutation, useSignInWithCodeMutation, useSignInWithLinkMutation, useSignOutMutation, useListCourtIdsFreeTodayQuery, useGetCourtAvailabilityQuery, useListCourtSlotsQuery, useUpdateSlotAlertMutation, useCreateBookingMutation, useGetBookingQuery, useCancelBookingMutation, useRefundBookingMutation, useUpdateCourtMutation, useGetCourtQuery, useListCourtBookingsQuery, useListCourtBlocksQuery, useCreateCourtBlockMutation, useDeleteCourtBlockMutation, useGetCheckoutQuery, usePayForPurchaseMutation, useListCourtsQuery, useCreateCourtMutation, useListRetiredCourtsQuery, useAddCourtPhotoMutation, useRemoveCourtPhotoMutation, useSuggestCourtCorrectionMutation, useListEventsQuery, useCreateEventMutation, useListCourtEventsQuery, useGetEventQuery, useDeleteDraftEventMutation, usePublishEventMutation, useFollowEventMutation, useUnfollowEventMutation, useListAnnouncementsQuery, useListNotificationsQuery, useCountUnreadNotificationsQuery, useMarkNotificationsReadMutation, useListNotificationTogglesQuery, useUpdateNotificationToggleMutation, useRegisterDeviceTokenMutation, useGetPaymentAvailabilityQuery, useListPaymentsQuery, useListSavedCardsQuery, useSaveCardMutation, useSetDefaultCardMutation, useRemoveSavedCardMutation, useGetLeaderboardQuery, useGetPlayerRatingsQuery, useListRatingHistoryQuery, useListRegistrationsQuery, useCreateRegistrationMutation, useGetRegistrationSummaryQuery, useAddGuestRegistrationsMutation, useCreateRegistrationExportMutation, useApproveRegistrationMutation, useRefundRegistrationMutation, useMoveRegistrationToWaitlistMutation, useReleaseRegistrationMutation, useUpdateAttendanceMutation, useListEntriesQuery, useGetViewerRegistrationQuery, useCancelRegistrationMutation, useUpdateRegistrationLineupMutation, useLeaveLineupMutation, useUpdateAutoChargeMutation, useListFreeAgentsQuery, useJoinFreeAgentsMutation, useLeaveFreeAgentsMutation, useInviteFreeAgentMutation, useListTeamsQuery, useCreateTeamMutation, useGetTeamPreviewQuery, useJoinTeamMutation, useGetTeamQuery, useRenameTeamMutation, useDisbandTeamMutation, useResetShareCodeMutation, useInviteTeamMemberMutation, useAcceptTeamInvitationMutation, useUpdateTeamMemberMutation, useRemoveTeamMemberMutation, useGetCurrentUserQuery, useUpdateProfileMutation, useRequestRoleMutation, useSearchCitiesQuery, } = injectedRtkApi;
+export const { useCheckAccountDeletionQuery, useGetCurrentUserQuery, useDeleteAccountMutation, useGetContactQuery, useCountReviewItemsQuery, useListReviewItemsQuery, useDecideReviewItemMutation, useAddEventCountsMutation, useListEventCountsQuery, useSendSignInEmailMutation, useSignInWithCodeMutation, useSignInWithLinkMutation, useSignInWithProviderMutation, useSignOutMutation, useListCourtIdsFreeTodayQuery, useGetCourtAvailabilityQuery, useListCourtSlotsQuery, useUpdateSlotAlertMutation, useCreateBookingMutation, useGetBookingQuery, useCancelBookingMutation, useRefundBookingMutation, useUpdateCourtMutation, useGetCourtQuery, useListCourtBookingsQuery, useListCourtBlocksQuery, useCreateCourtBlockMutation, useDeleteCourtBlockMutation, useGetCheckoutQuery, usePayForPurchaseMutation, useListCourtsQuery, useCreateCourtMutation, useListRetiredCourtsQuery, useAddCourtPhotoMutation, useRemoveCourtPhotoMutation, useSuggestCourtCorrectionMutation, useListEventsQuery, useCreateEventMutation, useListCourtEventsQuery, useGetEventQuery, useDeleteDraftEventMutation, usePublishEventMutation, useFollowEventMutation, useUnfollowEventMutation, useListAnnouncementsQuery, useListNotificationsQuery, useCountUnreadNotificationsQuery, useMarkNotificationsReadMutation, useListNotificationTogglesQuery, useUpdateNotificationToggleMutation, useRegisterDeviceTokenMutation, useGetPaymentAvailabilityQuery, useListPaymentsQuery, useListSavedCardsQuery, useSaveCardMutation, useSetDefaultCardMutation, useRemoveSavedCardMutation, useGetLeaderboardQuery, useGetPlayerRatingsQuery, useListRatingHistoryQuery, useListRegistrationsQuery, useCreateRegistrationMutation, useGetRegistrationSummaryQuery, useAddGuestRegistrationsMutation, useCreateRegistrationExportMutation, useApproveRegistrationMutation, useRefundRegistrationMutation, useMoveRegistrationToWaitlistMutation, useReleaseRegistrationMutation, useUpdateAttendanceMutation, useListEntriesQuery, useGetViewerRegistrationQuery, useCancelRegistrationMutation, useUpdateRegistrationLineupMutation, useLeaveLineupMutation, useUpdateAutoChargeMutation, useListFreeAgentsQuery, useJoinFreeAgentsMutation, useLeaveFreeAgentsMutation, useInviteFreeAgentMutation, useListTeamsQuery, useCreateTeamMutation, useGetTeamPreviewQuery, useJoinTeamMutation, useGetTeamQuery, useRenameTeamMutation, useDisbandTeamMutation, useResetShareCodeMutation, useInviteTeamMemberMutation, useAcceptTeamInvitationMutation, useUpdateTeamMemberMutation, useRemoveTeamMemberMutation, useUpdateProfileMutation, useUpdateProfilePhotoMutation, useRemoveProfilePhotoMutation, useRequestRoleMutation, useSearchCitiesQuery, } = injectedRtkApi;
