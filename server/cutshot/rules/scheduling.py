@@ -3,13 +3,14 @@
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 from heapq import heapify, heappop, heappush
 from typing import NamedTuple
 from uuid import UUID
 
-# The time that a match in progress is assumed to need once it has overrun its length.
+# The time that an unfinished match is assumed to need once it has overrun its length.
 OVERRUN_ALLOWANCE = timedelta(minutes=5)
+MIN_TIMESTAMP = datetime.min.replace(tzinfo=UTC)
 
 
 @dataclass(frozen=True, slots=True)
@@ -69,39 +70,34 @@ def _choose_court(
 
 
 def schedule_matches(items: Sequence[ScheduleItem], court_count: int, now: datetime) -> dict[UUID, Slot]:
-    """Give each item, in order of priority, the earliest slot from `now` that has no conflict."""
+    """Give each item, in order of priority, the earliest slot that has no conflict."""
     slots: dict[UUID, Slot] = {}
-    free_at_by_court = dict.fromkeys(range(1, court_count + 1), now)
-    free_at_by_entry: dict[UUID, datetime] = {}
+    free_at_by_court = dict.fromkeys(range(1, court_count + 1), MIN_TIMESTAMP)
+    free_at_by_entry: defaultdict[UUID, datetime] = defaultdict(lambda: MIN_TIMESTAMP)
     court_by_pool: dict[int | None, int] = {}
-    pools_end_at = now
+    pools_end_at = MIN_TIMESTAMP
 
     # Matches in progress come first, and playoff matches last; the sort is stable.
-    for item in _order_after_sources(
-        sorted(items, key=lambda item: (not item.started_at, item.is_after_pools))
-    ):
-        if item.started_at and item.court_number:
-            end_at = max(item.started_at + item.duration, now + OVERRUN_ALLOWANCE)
-            slot = Slot(item.court_number, item.started_at, end_at)
-        else:
-            ready_at = max(
-                pools_end_at if item.is_after_pools else now,
-                item.earliest_start_at,
-                *(free_at_by_entry.get(entry_id, now) for entry_id in item.entry_ids),
-                *(slots[source_id].end_at for source_id in item.source_match_ids if source_id in slots),
-            )
-            court_number = item.court_number or _choose_court(
-                free_at_by_court, ready_at, court_by_pool.get(item.pool_index)
-            )
-            start_at = max(ready_at, free_at_by_court.get(court_number, now))
-            slot = Slot(court_number, start_at, start_at + item.duration)
+    prioritized_items = sorted(items, key=lambda item: (not item.started_at, item.is_after_pools))
+    for item in _order_after_sources(prioritized_items):
+        ready_at = max(
+            pools_end_at if item.is_after_pools else MIN_TIMESTAMP,
+            item.earliest_start_at,
+            *(free_at_by_entry[entry_id] for entry_id in item.entry_ids),
+            *(slots[source_id].end_at for source_id in item.source_match_ids if source_id in slots),
+        )
+        court_number = item.court_number or _choose_court(
+            free_at_by_court, ready_at, court_by_pool.get(item.pool_index)
+        )
+        start_at = item.started_at or max(ready_at, free_at_by_court.get(court_number, MIN_TIMESTAMP))
+        end_at = max(start_at + item.duration, now + OVERRUN_ALLOWANCE)
 
-        slots[item.match_id] = slot
-        if slot.court_number in free_at_by_court:
-            free_at_by_court[slot.court_number] = max(slot.end_at, free_at_by_court[slot.court_number])
+        slots[item.match_id] = Slot(court_number, start_at, end_at)
+        if court_number in free_at_by_court:
+            free_at_by_court[court_number] = max(end_at, free_at_by_court[court_number])
         for entry_id in item.entry_ids:
-            free_at_by_entry[entry_id] = max(slot.end_at, free_at_by_entry.get(entry_id, now))
+            free_at_by_entry[entry_id] = max(end_at, free_at_by_entry[entry_id])
         if item.pool_index is not None:
-            court_by_pool[item.pool_index] = slot.court_number
-            pools_end_at = max(pools_end_at, slot.end_at)
+            court_by_pool[item.pool_index] = court_number
+            pools_end_at = max(pools_end_at, end_at)
     return slots
