@@ -1,7 +1,7 @@
 """Referees of bracket matches. Unlike a pool match, a bracket match does not wait for its referee."""
 
 from collections import Counter, defaultdict
-from collections.abc import Mapping, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from typing import NamedTuple
@@ -31,7 +31,10 @@ class RefereeAssignment(NamedTuple):
 
 
 def assign_bracket_referees(
-    matches: Sequence[RefereedMatch], last_loser_by_court: Mapping[int, UUID], duty_counts: Counter[UUID]
+    matches: Sequence[RefereedMatch],
+    last_loser_by_court: Mapping[int, UUID],
+    duty_counts: Counter[UUID],
+    withdrawn_ids: Collection[UUID],
 ) -> dict[UUID, RefereeAssignment]:
     """Assign the loser of the previous match on the court, or else an entry that is waiting to play."""
     ordered_matches = sorted(matches, key=lambda match: (not match.has_started, match.slot.start_at))
@@ -44,7 +47,9 @@ def assign_bracket_referees(
     reserved_ids = set(last_loser_by_court.values())
 
     def is_entry_free(entry_id: UUID, slot: Slot) -> bool:
-        return next_start_by_entry.get(entry_id, slot.end_at) >= slot.end_at and all(
+        if entry_id in withdrawn_ids or next_start_by_entry.get(entry_id, slot.end_at) < slot.end_at:
+            return False
+        return all(
             duty.end_at <= slot.start_at or duty.start_at >= slot.end_at for duty in duty_slots[entry_id]
         )
 
