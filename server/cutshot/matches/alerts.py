@@ -21,7 +21,7 @@ REFRESH_INTERVAL = timedelta(minutes=5)
 
 
 def _find_next_assignments(state: DrawState) -> list[tuple[Match, UUID]]:
-    """Return each (match, registration) where the match is next both on its court and for the registration."""
+    """Return each (match, registration) whose match is next on its court and for the registration."""
     pending_matches = sorted(
         get_pending_matches(state),
         key=lambda match: (match.status is MatchStatus.SCHEDULED, match.scheduled_at or state.now),

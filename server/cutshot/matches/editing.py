@@ -126,7 +126,7 @@ async def edit_draw(
 ) -> AsyncIterator[DrawState]:
     """Yield the draw of a locked event; on exit advance, reschedule, save, rate and publish what changed.
 
-    Set `needs_refetch` when the change touches more than the matches and standings that `match:update` carries.
+    Set `needs_refetch` when the change touches more than `match:update` carries.
     """
     state = await load_draw_state(context, event)
     snapshots = {match.id: _take_snapshot(match) for match in state.matches}

@@ -22,7 +22,7 @@ from cutshot.users.models import User
 
 
 async def apply_withdrawals(context: Context, event_id: UUID) -> None:
-    """Forfeit the remaining matches of each drawn registration that has withdrawn or is no longer confirmed."""
+    """Forfeit the remaining matches of each drawn registration that withdrew or is not confirmed."""
     event = await lock_event(context, event_id)
     if event.draw_published_at and event.status not in (EventStatus.COMPLETED, EventStatus.CANCELLED):
         await refresh_draw(context, event, needs_refetch=True)

@@ -248,6 +248,18 @@ class TeamEventRecord(ApiModel):
     final_rank: int | None
 
 
+class TeamResult(ApiModel):
+    """In `sets`, side A is the team."""
+
+    match_id: UUID
+    event_name: str
+    opponent_name: str
+    has_won: bool
+    outcome: Outcome
+    sets: list[SetScoreResponse]
+    played_at: datetime | None
+
+
 class TeamRecordResponse(ApiModel):
     wins: int
     losses: int
@@ -255,3 +267,4 @@ class TeamRecordResponse(ApiModel):
     sets_lost: int
     title_count: int
     events: list[TeamEventRecord]
+    recent_results: list[TeamResult]

@@ -84,3 +84,12 @@ async def test_team_record_follows_results_and_corrections(league, organizer):
 
     record = await organizer.get_json(f"/api/teams/{team_id}/record")
     assert (record["wins"], record["losses"], record["setsWon"], len(record["events"])) == (1, 1, 2, 1)
+
+
+async def test_recent_results_are_from_the_teams_point_of_view(league, organizer):
+    team_id = (await league.get_draw())["entries"][1]["teamId"]
+    await league.play_match("Match 1")
+
+    (result,) = (await organizer.get_json(f"/api/teams/{team_id}/record"))["recentResults"]
+
+    assert (result["opponentName"], result["hasWon"], result["sets"]) == ("Aces", False, B_WINS)
