@@ -1,5 +1,5 @@
-export declare const addTagTypes: readonly ["events", "payouts", "me", "admin", "coaches", "bookings", "agenda", "payments", "courts", "cards", "registrations", "sessions", "notifications", "notificationToggles", "ratings", "teams", "matches"];
-declare const injectedRtkApi: import("@reduxjs/toolkit/query").Api<typeof import("./baseQuery").baseQuery, import("@reduxjs/toolkit/query").UpdateDefinitions<{}, "events" | "payouts" | "me" | "admin" | "coaches" | "bookings" | "agenda" | "payments" | "courts" | "cards" | "registrations" | "sessions" | "notifications" | "notificationToggles" | "ratings" | "teams" | "matches", never> & import("@reduxjs/toolkit/query").EndpointDefinitions, "api", "events" | "payouts" | "me" | "admin" | "coaches" | "bookings" | "agenda" | "payments" | "courts" | "cards" | "registrations" | "sessions" | "notifications" | "notificationToggles" | "ratings" | "teams" | "matches", import("@reduxjs/toolkit/query/react").ReactApiModules>;
+export declare const addTagTypes: readonly ["events", "payouts", "me", "admin", "coaches", "bookings", "agenda", "payments", "courts", "cards", "registrations", "sessions", "matches", "ratings", "upNext", "notifications", "notificationToggles", "teams"];
+declare const injectedRtkApi: import("@reduxjs/toolkit/query").Api<typeof import("./baseQuery").baseQuery, import("@reduxjs/toolkit/query").UpdateDefinitions<{}, "events" | "payouts" | "me" | "admin" | "coaches" | "bookings" | "agenda" | "payments" | "courts" | "cards" | "registrations" | "sessions" | "matches" | "ratings" | "upNext" | "notifications" | "notificationToggles" | "teams", never> & import("@reduxjs/toolkit/query").EndpointDefinitions, "api", "events" | "payouts" | "me" | "admin" | "coaches" | "bookings" | "agenda" | "payments" | "courts" | "cards" | "registrations" | "sessions" | "matches" | "ratings" | "upNext" | "notifications" | "notificationToggles" | "teams", import("@reduxjs/toolkit/query/react").ReactApiModules>;
 export { injectedRtkApi as api };
 export type CheckAccountDeletionApiResponse = DeletionCheck;
 export type CheckAccountDeletionApiArg = void;
@@ -205,6 +205,120 @@ export type ListAnnouncementsApiArg = {
     eventId: string;
     cursor?: string | null;
     limit?: number;
+};
+export type GetDrawApiResponse = DrawResponse;
+export type GetDrawApiArg = {
+    eventId: string;
+};
+export type PublishDrawApiResponse = DrawResponse;
+export type PublishDrawApiArg = {
+    eventId: string;
+    publishDrawRequest: PublishDrawRequest;
+};
+export type SummarizeFormatApiResponse = 
+/** status 200 Successful Response */ FormatSummaryResponse;
+export type SummarizeFormatApiArg = {
+    formatSummaryRequest: FormatSummaryRequest;
+};
+export type PreviewDrawApiResponse = DrawPreviewResponse;
+export type PreviewDrawApiArg = {
+    eventId: string;
+    drawPreviewRequest: DrawPreviewRequest;
+};
+export type UpdatePoolsApiResponse = DrawResponse;
+export type UpdatePoolsApiArg = {
+    eventId: string;
+    updatePoolsRequest: UpdatePoolsRequest;
+};
+export type GetPlayoffSeedingApiResponse = 
+/** status 200 Successful Response */ PlayoffSeedingResponse;
+export type GetPlayoffSeedingApiArg = {
+    eventId: string;
+};
+export type PublishPlayoffApiResponse = DrawResponse;
+export type PublishPlayoffApiArg = {
+    eventId: string;
+    publishPlayoffRequest: PublishPlayoffRequest;
+};
+export type WithdrawEntryApiResponse = unknown;
+export type WithdrawEntryApiArg = {
+    registrationId: string;
+};
+export type ReplaceEntryApiResponse = unknown;
+export type ReplaceEntryApiArg = {
+    registrationId: string;
+    replaceEntryRequest: ReplaceEntryRequest;
+};
+export type GetMatchApiResponse = MatchDetailResponse;
+export type GetMatchApiArg = {
+    matchId: string;
+};
+export type AddPointsApiResponse = MatchResponse;
+export type AddPointsApiArg = {
+    matchId: string;
+    addPointsRequest: AddPointsRequest;
+};
+export type SaveSetApiResponse = MatchResponse;
+export type SaveSetApiArg = {
+    matchId: string;
+    setIndex: number;
+    saveSetRequest: SaveSetRequest;
+};
+export type DeleteLastSetApiResponse = MatchResponse;
+export type DeleteLastSetApiArg = {
+    matchId: string;
+    version: number;
+};
+export type SubmitResultApiResponse = MatchResponse;
+export type SubmitResultApiArg = {
+    matchId: string;
+    submitResultRequest: SubmitResultRequest;
+};
+export type UpdateMatchLineupApiResponse = unknown;
+export type UpdateMatchLineupApiArg = {
+    matchId: string;
+    updateLineupRequest: UpdateLineupRequest;
+};
+export type RecordPickupMatchApiResponse = MatchResponse;
+export type RecordPickupMatchApiArg = {
+    eventId: string;
+    recordPickupMatchRequest: RecordPickupMatchRequest;
+};
+export type DeletePickupMatchApiResponse = unknown;
+export type DeletePickupMatchApiArg = {
+    matchId: string;
+};
+export type GetUpNextApiResponse = UpNextResponse;
+export type GetUpNextApiArg = void;
+export type GetTeamRecordApiResponse = TeamRecordResponse;
+export type GetTeamRecordApiArg = {
+    teamId: string;
+};
+export type MoveMatchApiResponse = MatchResponse;
+export type MoveMatchApiArg = {
+    matchId: string;
+    moveMatchRequest: MoveMatchRequest;
+};
+export type DelayScheduleApiResponse = unknown;
+export type DelayScheduleApiArg = {
+    eventId: string;
+    delayScheduleRequest: DelayScheduleRequest;
+};
+export type UpdateCourtCountApiResponse = unknown;
+export type UpdateCourtCountApiArg = {
+    eventId: string;
+    updateCourtCountRequest: UpdateCourtCountRequest;
+};
+export type SkipLeagueDateApiResponse = unknown;
+export type SkipLeagueDateApiArg = {
+    eventId: string;
+    dateIndex: number;
+};
+export type PostponeLeagueDateApiResponse = unknown;
+export type PostponeLeagueDateApiArg = {
+    eventId: string;
+    dateIndex: number;
+    postponeDateRequest: PostponeDateRequest;
 };
 export type ListNotificationsApiResponse = 
 /** status 200 Successful Response */ PageNotificationResponse;
@@ -901,6 +1015,302 @@ export type PageAnnouncementResponse = {
     items: AnnouncementResponse[];
     nextCursor: string | null;
 };
+export type DrawSummary = {
+    guaranteedMatchCount: number;
+    totalMatchCount: number;
+    finishedMatchCount: number;
+    estimatedFinishAt: string;
+    minutesBehind: number;
+};
+export type PlayoffStatus = 'none' | 'waiting' | 'ready' | 'published';
+export type DrawEntry = {
+    registrationId: string;
+    name: string;
+    teamId: string | null;
+    seed: number | null;
+    finalRank: number | null;
+    isWithdrawn: boolean;
+    playerIds: string[];
+};
+export type StandingResponse = {
+    registrationId: string;
+    name: string;
+    rank: number;
+    wins: number;
+    losses: number;
+    splits: number;
+    matchPoints: number;
+    setsWon: number;
+    setsLost: number;
+    pointsWon: number;
+    pointsLost: number;
+    isWithdrawn: boolean;
+};
+export type PoolResponse = {
+    index: number;
+    name: string;
+    caption: string | null;
+    advancingCount: number;
+    hasScore: boolean;
+    usesMatchPoints: boolean;
+    tiebreakNotes: string[];
+    standings: StandingResponse[];
+};
+export type LeagueDateResponse = {
+    index: number;
+    startAt: string;
+    canReschedule: boolean;
+};
+export type Stage = 'pool' | 'gold' | 'silver' | 'pickup';
+export type Section = 'winners' | 'losers' | 'finals' | 'third_place';
+export type MatchStatus = 'scheduled' | 'live' | 'final' | 'bye' | 'void';
+export type Outcome = 'played' | 'retired' | 'forfeit' | 'double_forfeit';
+export type Side = 'a' | 'b';
+export type MatchSideResponse = {
+    registrationId: string | null;
+    name: string;
+    seed: number | null;
+    isBye: boolean;
+    sourceMatchId: string | null;
+};
+export type SetScoreResponse = {
+    a: number;
+    b: number;
+};
+export type MatchResponse = {
+    id: string;
+    eventId: string;
+    version: number;
+    stage: Stage;
+    section: Section | null;
+    poolIndex: number | null;
+    dateIndex: number;
+    number: number;
+    roundNumber: number;
+    slotIndex: number;
+    roundName: string;
+    name: string;
+    status: MatchStatus;
+    isIfNecessary: boolean;
+    outcome: Outcome | null;
+    winnerSide: Side | null;
+    sideA: MatchSideResponse;
+    sideB: MatchSideResponse;
+    sets: SetScoreResponse[];
+    rallies: string;
+    scoring: ScoringFormat;
+    courtNumber: number | null;
+    scheduledAt: string | null;
+    refereeRegistrationId: string | null;
+    refereeName: string | null;
+};
+export type DrawResponse = {
+    eventId: string;
+    version: number;
+    format: EventFormat | null;
+    isPublished: boolean;
+    canRedraw: boolean;
+    timeZone: string;
+    courtCount: number;
+    summary: DrawSummary | null;
+    playoffStatus: PlayoffStatus;
+    entries: DrawEntry[];
+    pools: PoolResponse[];
+    dates: LeagueDateResponse[];
+    matches: MatchResponse[];
+};
+export type PublishDrawRequest = {
+    registrationIds?: string[] | null;
+    pools?: string[][] | null;
+    releasesHolds?: boolean;
+};
+export type FormatSummaryResponse = {
+    summary: DrawSummary;
+    poolSizes: number[];
+    dates: string[];
+};
+export type FormatSummaryRequest = {
+    format: EventFormat;
+    drawOptions?: DrawOptions;
+    entryCount: number;
+    courtCount: number;
+    startAt: string;
+    timeZone: string;
+    recurrence?: Recurrence | null;
+};
+export type OpenHold = {
+    registrationId: string;
+    name: string;
+};
+export type DrawPreviewResponse = {
+    draw: DrawResponse;
+    ratings: {
+        [key: string]: number;
+    };
+    openHolds: OpenHold[];
+};
+export type DrawPreviewRequest = {
+    registrationIds?: string[] | null;
+    pools?: string[][] | null;
+};
+export type UpdatePoolsRequest = {
+    pools: string[][];
+};
+export type PlayoffSeed = {
+    registrationId: string;
+    name: string;
+    seed: number;
+    poolName: string;
+    poolRank: number;
+    wins: number;
+    losses: number;
+};
+export type PlayoffSeedingResponse = {
+    gold: PlayoffSeed[];
+    silver: PlayoffSeed[];
+};
+export type PublishPlayoffRequest = {
+    gold?: string[] | null;
+    silver?: string[] | null;
+};
+export type ReplaceEntryRequest = {
+    registrationId?: string | null;
+    guestName?: string | null;
+};
+export type MatchPlayer = {
+    userId: string;
+    displayName: string;
+    ratingChange: number | null;
+};
+export type LineupCandidate = {
+    userId: string;
+    displayName: string;
+};
+export type MatchLineup = {
+    players: MatchPlayer[];
+    candidates: LineupCandidate[];
+    canEdit: boolean;
+    size: number;
+    allowsSubstitutes: boolean;
+};
+export type Stake = {
+    winProbability: number;
+    winChange: number;
+    lossChange: number;
+};
+export type MatchStakes = {
+    a: Stake;
+    b: Stake;
+};
+export type MatchChangeResponse = {
+    id: number;
+    description: string;
+    actorName: string;
+    createdAt: string;
+};
+export type MatchDetailResponse = {
+    match: MatchResponse;
+    eventName: string;
+    eventType: EventType;
+    timeZone: string;
+    division: Division;
+    surface: Surface;
+    viewerSide: Side | null;
+    isOrganizer: boolean;
+    canScore: boolean;
+    canCorrect: boolean;
+    lineupA: MatchLineup;
+    lineupB: MatchLineup;
+    stakes: MatchStakes | null;
+    changes: MatchChangeResponse[];
+};
+export type AddPointsRequest = {
+    version: number;
+    writeId: string;
+    taps: ('a' | 'b' | 'undo')[];
+};
+export type SaveSetRequest = {
+    a: number;
+    b: number;
+    version: number;
+};
+export type SetScoreRequest = {
+    a: number;
+    b: number;
+};
+export type SubmitResultRequest = {
+    version: number;
+    outcome?: Outcome;
+    winnerSide?: Side | null;
+    sets?: SetScoreRequest[] | null;
+    confirmsReset?: boolean;
+    playoffAction?: ('keep' | 'reseed') | null;
+};
+export type UpdateLineupRequest = {
+    side: Side;
+    userIds: string[];
+    substituteUsername?: string | null;
+};
+export type RecordPickupMatchRequest = {
+    writeId: string;
+    sideA: string[];
+    sideB: string[];
+    sets: SetScoreRequest[];
+    scoring?: ScoringFormat | null;
+};
+export type UpNextItem = {
+    match: MatchResponse;
+    eventName: string;
+    timeZone: string;
+    role: 'player' | 'referee';
+    viewerSide: Side | null;
+    opponentName: string | null;
+    matchesAheadCount: number;
+};
+export type UpNextResponse = {
+    item: UpNextItem | null;
+};
+export type TeamEventRecord = {
+    eventId: string;
+    name: string;
+    type: EventType;
+    startAt: string;
+    timeZone: string;
+    wins: number;
+    losses: number;
+    finalRank: number | null;
+};
+export type TeamResult = {
+    matchId: string;
+    eventName: string;
+    opponentName: string;
+    hasWon: boolean;
+    outcome: Outcome;
+    sets: SetScoreResponse[];
+    playedAt: string | null;
+};
+export type TeamRecordResponse = {
+    wins: number;
+    losses: number;
+    setsWon: number;
+    setsLost: number;
+    titleCount: number;
+    events: TeamEventRecord[];
+    recentResults: TeamResult[];
+};
+export type MoveMatchRequest = {
+    courtNumber: number;
+    startAt?: string | null;
+};
+export type DelayScheduleRequest = {
+    minutes: number;
+};
+export type UpdateCourtCountRequest = {
+    courtCount: number;
+};
+export type PostponeDateRequest = {
+    startAt: string;
+};
 export type NotificationCategory = 'match_schedule' | 'booking_confirmation' | 'tournament_update' | 'court_availability' | 'message' | 'team' | 'account';
 export type NotificationResponse = {
     id: number;
@@ -1182,4 +1592,4 @@ export type RoleRequestCreate = {
     role: 'organizer' | 'coach';
     note?: string;
 };
-export declare const useCheckAccountDeletionQuery: any, useGetCurrentUserQuery: any, useDeleteAccountMutation: any, useGetContactQuery: any, useCountReviewItemsQuery: any, useListReviewItemsQuery: any, useDecideReviewItemMutation: any, useAddEventCountsMutation: any, useListEventCountsQuery: any, useSendSignInEmailMutation: any, useSignInWithCodeMutation: any, useSignInWithLinkMutation: any, useSignInWithProviderMutation: any, useSignOutMutation: any, useListCourtIdsFreeTodayQuery: any, useGetCourtAvailabilityQuery: any, useListCourtSlotsQuery: any, useUpdateSlotAlertMutation: any, useCreateBookingMutation: any, useGetBookingQuery: any, useCancelBookingMutation: any, useRefundBookingMutation: any, useUpdateCourtMutation: any, useGetCourtQuery: any, useListCourtBookingsQuery: any, useListCourtBlocksQuery: any, useCreateCourtBlockMutation: any, useDeleteCourtBlockMutation: any, useGetCheckoutQuery: any, usePayForPurchaseMutation: any, useListCourtsQuery: any, useCreateCourtMutation: any, useListRetiredCourtsQuery: any, useAddCourtPhotoMutation: any, useRemoveCourtPhotoMutation: any, useSuggestCourtCorrectionMutation: any, useListEventsQuery: any, useCreateEventMutation: any, useListCourtEventsQuery: any, useGetEventQuery: any, useDeleteDraftEventMutation: any, usePublishEventMutation: any, useFollowEventMutation: any, useUnfollowEventMutation: any, useListAnnouncementsQuery: any, useListNotificationsQuery: any, useCountUnreadNotificationsQuery: any, useMarkNotificationsReadMutation: any, useListNotificationTogglesQuery: any, useUpdateNotificationToggleMutation: any, useRegisterDeviceTokenMutation: any, useGetPaymentAvailabilityQuery: any, useListPaymentsQuery: any, useListSavedCardsQuery: any, useSaveCardMutation: any, useSetDefaultCardMutation: any, useRemoveSavedCardMutation: any, useGetLeaderboardQuery: any, useGetPlayerRatingsQuery: any, useListRatingHistoryQuery: any, useListRegistrationsQuery: any, useCreateRegistrationMutation: any, useGetRegistrationSummaryQuery: any, useAddGuestRegistrationsMutation: any, useCreateRegistrationExportMutation: any, useApproveRegistrationMutation: any, useRefundRegistrationMutation: any, useMoveRegistrationToWaitlistMutation: any, useReleaseRegistrationMutation: any, useUpdateAttendanceMutation: any, useListEntriesQuery: any, useGetViewerRegistrationQuery: any, useCancelRegistrationMutation: any, useUpdateRegistrationLineupMutation: any, useLeaveLineupMutation: any, useUpdateAutoChargeMutation: any, useListFreeAgentsQuery: any, useJoinFreeAgentsMutation: any, useLeaveFreeAgentsMutation: any, useInviteFreeAgentMutation: any, useListTeamsQuery: any, useCreateTeamMutation: any, useGetTeamPreviewQuery: any, useJoinTeamMutation: any, useGetTeamQuery: any, useRenameTeamMutation: any, useDisbandTeamMutation: any, useResetShareCodeMutation: any, useInviteTeamMemberMutation: any, useAcceptTeamInvitationMutation: any, useUpdateTeamMemberMutation: any, useRemoveTeamMemberMutation: any, useUpdateProfileMutation: any, useUpdateProfilePhotoMutation: any, useRemoveProfilePhotoMutation: any, useRequestRoleMutation: any, useSearchCitiesQuery: any;
+export declare const useCheckAccountDeletionQuery: any, useGetCurrentUserQuery: any, useDeleteAccountMutation: any, useGetContactQuery: any, useCountReviewItemsQuery: any, useListReviewItemsQuery: any, useDecideReviewItemMutation: any, useAddEventCountsMutation: any, useListEventCountsQuery: any, useSendSignInEmailMutation: any, useSignInWithCodeMutation: any, useSignInWithLinkMutation: any, useSignInWithProviderMutation: any, useSignOutMutation: any, useListCourtIdsFreeTodayQuery: any, useGetCourtAvailabilityQuery: any, useListCourtSlotsQuery: any, useUpdateSlotAlertMutation: any, useCreateBookingMutation: any, useGetBookingQuery: any, useCancelBookingMutation: any, useRefundBookingMutation: any, useUpdateCourtMutation: any, useGetCourtQuery: any, useListCourtBookingsQuery: any, useListCourtBlocksQuery: any, useCreateCourtBlockMutation: any, useDeleteCourtBlockMutation: any, useGetCheckoutQuery: any, usePayForPurchaseMutation: any, useListCourtsQuery: any, useCreateCourtMutation: any, useListRetiredCourtsQuery: any, useAddCourtPhotoMutation: any, useRemoveCourtPhotoMutation: any, useSuggestCourtCorrectionMutation: any, useListEventsQuery: any, useCreateEventMutation: any, useListCourtEventsQuery: any, useGetEventQuery: any, useDeleteDraftEventMutation: any, usePublishEventMutation: any, useFollowEventMutation: any, useUnfollowEventMutation: any, useListAnnouncementsQuery: any, useGetDrawQuery: any, usePublishDrawMutation: any, useSummarizeFormatMutation: any, usePreviewDrawMutation: any, useUpdatePoolsMutation: any, useGetPlayoffSeedingQuery: any, usePublishPlayoffMutation: any, useWithdrawEntryMutation: any, useReplaceEntryMutation: any, useGetMatchQuery: any, useAddPointsMutation: any, useSaveSetMutation: any, useDeleteLastSetMutation: any, useSubmitResultMutation: any, useUpdateMatchLineupMutation: any, useRecordPickupMatchMutation: any, useDeletePickupMatchMutation: any, useGetUpNextQuery: any, useGetTeamRecordQuery: any, useMoveMatchMutation: any, useDelayScheduleMutation: any, useUpdateCourtCountMutation: any, useSkipLeagueDateMutation: any, usePostponeLeagueDateMutation: any, useListNotificationsQuery: any, useCountUnreadNotificationsQuery: any, useMarkNotificationsReadMutation: any, useListNotificationTogglesQuery: any, useUpdateNotificationToggleMutation: any, useRegisterDeviceTokenMutation: any, useGetPaymentAvailabilityQuery: any, useListPaymentsQuery: any, useListSavedCardsQuery: any, useSaveCardMutation: any, useSetDefaultCardMutation: any, useRemoveSavedCardMutation: any, useGetLeaderboardQuery: any, useGetPlayerRatingsQuery: any, useListRatingHistoryQuery: any, useListRegistrationsQuery: any, useCreateRegistrationMutation: any, useGetRegistrationSummaryQuery: any, useAddGuestRegistrationsMutation: any, useCreateRegistrationExportMutation: any, useApproveRegistrationMutation: any, useRefundRegistrationMutation: any, useMoveRegistrationToWaitlistMutation: any, useReleaseRegistrationMutation: any, useUpdateAttendanceMutation: any, useListEntriesQuery: any, useGetViewerRegistrationQuery: any, useCancelRegistrationMutation: any, useUpdateRegistrationLineupMutation: any, useLeaveLineupMutation: any, useUpdateAutoChargeMutation: any, useListFreeAgentsQuery: any, useJoinFreeAgentsMutation: any, useLeaveFreeAgentsMutation: any, useInviteFreeAgentMutation: any, useListTeamsQuery: any, useCreateTeamMutation: any, useGetTeamPreviewQuery: any, useJoinTeamMutation: any, useGetTeamQuery: any, useRenameTeamMutation: any, useDisbandTeamMutation: any, useResetShareCodeMutation: any, useInviteTeamMemberMutation: any, useAcceptTeamInvitationMutation: any, useUpdateTeamMemberMutation: any, useRemoveTeamMemberMutation: any, useUpdateProfileMutation: any, useUpdateProfilePhotoMutation: any, useRemoveProfilePhotoMutation: any, useRequestRoleMutation: any, useSearchCitiesQuery: any;

@@ -12,11 +12,12 @@ export const addTagTypes = [
     'cards',
     'registrations',
     'sessions',
+    'matches',
+    'ratings',
+    'upNext',
     'notifications',
     'notificationToggles',
-    'ratings',
     'teams',
-    'matches',
 ];
 const injectedRtkApi = api
     .enhanceEndpoints({
@@ -356,6 +357,185 @@ const injectedRtkApi = api
                 },
             }),
             providesTags: ['events'],
+        }),
+        getDraw: build.query({
+            query: (queryArg) => ({
+                url: `/api/events/${encodeURIComponent(String(queryArg.eventId))}/draw`,
+            }),
+            providesTags: ['matches'],
+        }),
+        publishDraw: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/events/${encodeURIComponent(String(queryArg.eventId))}/draw`,
+                method: 'PUT',
+                body: queryArg.publishDrawRequest,
+            }),
+            invalidatesTags: ['matches', 'events', 'registrations'],
+        }),
+        summarizeFormat: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/format-summary`,
+                method: 'POST',
+                body: queryArg.formatSummaryRequest,
+            }),
+            invalidatesTags: [],
+        }),
+        previewDraw: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/events/${encodeURIComponent(String(queryArg.eventId))}/draw/preview`,
+                method: 'POST',
+                body: queryArg.drawPreviewRequest,
+            }),
+            invalidatesTags: [],
+        }),
+        updatePools: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/events/${encodeURIComponent(String(queryArg.eventId))}/draw/pools`,
+                method: 'PUT',
+                body: queryArg.updatePoolsRequest,
+            }),
+            invalidatesTags: ['matches'],
+        }),
+        getPlayoffSeeding: build.query({
+            query: (queryArg) => ({
+                url: `/api/events/${encodeURIComponent(String(queryArg.eventId))}/draw/playoff`,
+            }),
+            providesTags: ['matches'],
+        }),
+        publishPlayoff: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/events/${encodeURIComponent(String(queryArg.eventId))}/draw/playoff`,
+                method: 'PUT',
+                body: queryArg.publishPlayoffRequest,
+            }),
+            invalidatesTags: ['matches'],
+        }),
+        withdrawEntry: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/registrations/${encodeURIComponent(String(queryArg.registrationId))}/withdrawal`,
+                method: 'POST',
+            }),
+            invalidatesTags: ['matches', 'registrations'],
+        }),
+        replaceEntry: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/registrations/${encodeURIComponent(String(queryArg.registrationId))}/replacement`,
+                method: 'POST',
+                body: queryArg.replaceEntryRequest,
+            }),
+            invalidatesTags: ['matches', 'events', 'registrations'],
+        }),
+        getMatch: build.query({
+            query: (queryArg) => ({
+                url: `/api/matches/${encodeURIComponent(String(queryArg.matchId))}`,
+            }),
+            providesTags: ['matches'],
+        }),
+        addPoints: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/matches/${encodeURIComponent(String(queryArg.matchId))}/points`,
+                method: 'POST',
+                body: queryArg.addPointsRequest,
+            }),
+            invalidatesTags: [],
+        }),
+        saveSet: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/matches/${encodeURIComponent(String(queryArg.matchId))}/sets/${encodeURIComponent(String(queryArg.setIndex))}`,
+                method: 'PUT',
+                body: queryArg.saveSetRequest,
+            }),
+            invalidatesTags: [],
+        }),
+        deleteLastSet: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/matches/${encodeURIComponent(String(queryArg.matchId))}/sets/last`,
+                method: 'DELETE',
+                params: {
+                    version: queryArg.version,
+                },
+            }),
+            invalidatesTags: [],
+        }),
+        submitResult: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/matches/${encodeURIComponent(String(queryArg.matchId))}/result`,
+                method: 'PUT',
+                body: queryArg.submitResultRequest,
+            }),
+            invalidatesTags: ['matches', 'ratings'],
+        }),
+        updateMatchLineup: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/matches/${encodeURIComponent(String(queryArg.matchId))}/lineup`,
+                method: 'PUT',
+                body: queryArg.updateLineupRequest,
+            }),
+            invalidatesTags: ['matches', 'ratings'],
+        }),
+        recordPickupMatch: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/events/${encodeURIComponent(String(queryArg.eventId))}/pickup-matches`,
+                method: 'POST',
+                body: queryArg.recordPickupMatchRequest,
+            }),
+            invalidatesTags: ['matches', 'ratings'],
+        }),
+        deletePickupMatch: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/pickup-matches/${encodeURIComponent(String(queryArg.matchId))}`,
+                method: 'DELETE',
+            }),
+            invalidatesTags: ['matches', 'ratings'],
+        }),
+        getUpNext: build.query({
+            query: () => ({ url: `/api/me/up-next` }),
+            providesTags: ['matches', 'upNext'],
+        }),
+        getTeamRecord: build.query({
+            query: (queryArg) => ({
+                url: `/api/teams/${encodeURIComponent(String(queryArg.teamId))}/record`,
+            }),
+            providesTags: ['matches'],
+        }),
+        moveMatch: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/matches/${encodeURIComponent(String(queryArg.matchId))}/slot`,
+                method: 'PUT',
+                body: queryArg.moveMatchRequest,
+            }),
+            invalidatesTags: ['matches'],
+        }),
+        delaySchedule: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/events/${encodeURIComponent(String(queryArg.eventId))}/schedule/delay`,
+                method: 'POST',
+                body: queryArg.delayScheduleRequest,
+            }),
+            invalidatesTags: ['matches'],
+        }),
+        updateCourtCount: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/events/${encodeURIComponent(String(queryArg.eventId))}/schedule/courts`,
+                method: 'PUT',
+                body: queryArg.updateCourtCountRequest,
+            }),
+            invalidatesTags: ['matches', 'events'],
+        }),
+        skipLeagueDate: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/events/${encodeURIComponent(String(queryArg.eventId))}/dates/${encodeURIComponent(String(queryArg.dateIndex))}/skip`,
+                method: 'POST',
+            }),
+            invalidatesTags: ['matches', 'agenda'],
+        }),
+        postponeLeagueDate: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/events/${encodeURIComponent(String(queryArg.eventId))}/dates/${encodeURIComponent(String(queryArg.dateIndex))}/postpone`,
+                method: 'POST',
+                body: queryArg.postponeDateRequest,
+            }),
+            invalidatesTags: ['matches', 'agenda'],
         }),
         listNotifications: build.query({
             query: (queryArg) => ({
@@ -747,4 +927,4 @@ const injectedRtkApi = api
     overrideExisting: false,
 });
 export { injectedRtkApi as api };
-export const { useCheckAccountDeletionQuery, useGetCurrentUserQuery, useDeleteAccountMutation, useGetContactQuery, useCountReviewItemsQuery, useListReviewItemsQuery, useDecideReviewItemMutation, useAddEventCountsMutation, useListEventCountsQuery, useSendSignInEmailMutation, useSignInWithCodeMutation, useSignInWithLinkMutation, useSignInWithProviderMutation, useSignOutMutation, useListCourtIdsFreeTodayQuery, useGetCourtAvailabilityQuery, useListCourtSlotsQuery, useUpdateSlotAlertMutation, useCreateBookingMutation, useGetBookingQuery, useCancelBookingMutation, useRefundBookingMutation, useUpdateCourtMutation, useGetCourtQuery, useListCourtBookingsQuery, useListCourtBlocksQuery, useCreateCourtBlockMutation, useDeleteCourtBlockMutation, useGetCheckoutQuery, usePayForPurchaseMutation, useListCourtsQuery, useCreateCourtMutation, useListRetiredCourtsQuery, useAddCourtPhotoMutation, useRemoveCourtPhotoMutation, useSuggestCourtCorrectionMutation, useListEventsQuery, useCreateEventMutation, useListCourtEventsQuery, useGetEventQuery, useDeleteDraftEventMutation, usePublishEventMutation, useFollowEventMutation, useUnfollowEventMutation, useListAnnouncementsQuery, useListNotificationsQuery, useCountUnreadNotificationsQuery, useMarkNotificationsReadMutation, useListNotificationTogglesQuery, useUpdateNotificationToggleMutation, useRegisterDeviceTokenMutation, useGetPaymentAvailabilityQuery, useListPaymentsQuery, useListSavedCardsQuery, useSaveCardMutation, useSetDefaultCardMutation, useRemoveSavedCardMutation, useGetLeaderboardQuery, useGetPlayerRatingsQuery, useListRatingHistoryQuery, useListRegistrationsQuery, useCreateRegistrationMutation, useGetRegistrationSummaryQuery, useAddGuestRegistrationsMutation, useCreateRegistrationExportMutation, useApproveRegistrationMutation, useRefundRegistrationMutation, useMoveRegistrationToWaitlistMutation, useReleaseRegistrationMutation, useUpdateAttendanceMutation, useListEntriesQuery, useGetViewerRegistrationQuery, useCancelRegistrationMutation, useUpdateRegistrationLineupMutation, useLeaveLineupMutation, useUpdateAutoChargeMutation, useListFreeAgentsQuery, useJoinFreeAgentsMutation, useLeaveFreeAgentsMutation, useInviteFreeAgentMutation, useListTeamsQuery, useCreateTeamMutation, useGetTeamPreviewQuery, useJoinTeamMutation, useGetTeamQuery, useRenameTeamMutation, useDisbandTeamMutation, useResetShareCodeMutation, useInviteTeamMemberMutation, useAcceptTeamInvitationMutation, useUpdateTeamMemberMutation, useRemoveTeamMemberMutation, useUpdateProfileMutation, useUpdateProfilePhotoMutation, useRemoveProfilePhotoMutation, useRequestRoleMutation, useSearchCitiesQuery, } = injectedRtkApi;
+export const { useCheckAccountDeletionQuery, useGetCurrentUserQuery, useDeleteAccountMutation, useGetContactQuery, useCountReviewItemsQuery, useListReviewItemsQuery, useDecideReviewItemMutation, useAddEventCountsMutation, useListEventCountsQuery, useSendSignInEmailMutation, useSignInWithCodeMutation, useSignInWithLinkMutation, useSignInWithProviderMutation, useSignOutMutation, useListCourtIdsFreeTodayQuery, useGetCourtAvailabilityQuery, useListCourtSlotsQuery, useUpdateSlotAlertMutation, useCreateBookingMutation, useGetBookingQuery, useCancelBookingMutation, useRefundBookingMutation, useUpdateCourtMutation, useGetCourtQuery, useListCourtBookingsQuery, useListCourtBlocksQuery, useCreateCourtBlockMutation, useDeleteCourtBlockMutation, useGetCheckoutQuery, usePayForPurchaseMutation, useListCourtsQuery, useCreateCourtMutation, useListRetiredCourtsQuery, useAddCourtPhotoMutation, useRemoveCourtPhotoMutation, useSuggestCourtCorrectionMutation, useListEventsQuery, useCreateEventMutation, useListCourtEventsQuery, useGetEventQuery, useDeleteDraftEventMutation, usePublishEventMutation, useFollowEventMutation, useUnfollowEventMutation, useListAnnouncementsQuery, useGetDrawQuery, usePublishDrawMutation, useSummarizeFormatMutation, usePreviewDrawMutation, useUpdatePoolsMutation, useGetPlayoffSeedingQuery, usePublishPlayoffMutation, useWithdrawEntryMutation, useReplaceEntryMutation, useGetMatchQuery, useAddPointsMutation, useSaveSetMutation, useDeleteLastSetMutation, useSubmitResultMutation, useUpdateMatchLineupMutation, useRecordPickupMatchMutation, useDeletePickupMatchMutation, useGetUpNextQuery, useGetTeamRecordQuery, useMoveMatchMutation, useDelayScheduleMutation, useUpdateCourtCountMutation, useSkipLeagueDateMutation, usePostponeLeagueDateMutation, useListNotificationsQuery, useCountUnreadNotificationsQuery, useMarkNotificationsReadMutation, useListNotificationTogglesQuery, useUpdateNotificationToggleMutation, useRegisterDeviceTokenMutation, useGetPaymentAvailabilityQuery, useListPaymentsQuery, useListSavedCardsQuery, useSaveCardMutation, useSetDefaultCardMutation, useRemoveSavedCardMutation, useGetLeaderboardQuery, useGetPlayerRatingsQuery, useListRatingHistoryQuery, useListRegistrationsQuery, useCreateRegistrationMutation, useGetRegistrationSummaryQuery, useAddGuestRegistrationsMutation, useCreateRegistrationExportMutation, useApproveRegistrationMutation, useRefundRegistrationMutation, useMoveRegistrationToWaitlistMutation, useReleaseRegistrationMutation, useUpdateAttendanceMutation, useListEntriesQuery, useGetViewerRegistrationQuery, useCancelRegistrationMutation, useUpdateRegistrationLineupMutation, useLeaveLineupMutation, useUpdateAutoChargeMutation, useListFreeAgentsQuery, useJoinFreeAgentsMutation, useLeaveFreeAgentsMutation, useInviteFreeAgentMutation, useListTeamsQuery, useCreateTeamMutation, useGetTeamPreviewQuery, useJoinTeamMutation, useGetTeamQuery, useRenameTeamMutation, useDisbandTeamMutation, useResetShareCodeMutation, useInviteTeamMemberMutation, useAcceptTeamInvitationMutation, useUpdateTeamMemberMutation, useRemoveTeamMemberMutation, useUpdateProfileMutation, useUpdateProfilePhotoMutation, useRemoveProfilePhotoMutation, useRequestRoleMutation, useSearchCitiesQuery, } = injectedRtkApi;

@@ -618,6 +618,17 @@ def upgrade() -> None:
     op.create_index(op.f("ix_device_tokens_session_id"), "device_tokens", ["session_id"], unique=False)
     op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
     op.create_table(
+        "draws",
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("settings", postgresql.JSONB(), nullable=False),
+        sa.Column("layout", postgresql.JSONB(), nullable=False),
+        sa.Column("date_starts", postgresql.ARRAY(sa.DateTime(timezone=True)), nullable=False),
+        sa.Column("refresh_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["event_id"], ["events.id"], name=op.f("fk_draws_event_id")),
+        sa.PrimaryKeyConstraint("event_id", name=op.f("pk_draws")),
+    )
+    op.create_index(op.f("ix_draws_refresh_at"), "draws", ["refresh_at"], unique=False)
+    op.create_table(
         "event_follows",
         sa.Column("event_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -776,9 +787,109 @@ def upgrade() -> None:
         postgresql_where=sa.text("is_active"),
     )
     op.create_index(op.f("ix_lineup_members_user_id"), "lineup_members", ["user_id"], unique=False)
+    op.create_table(
+        "matches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("last_write_id", sa.Text(), nullable=True),
+        sa.Column(
+            "stage",
+            sa.Enum("pool", "gold", "silver", "pickup", name="stage", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "section",
+            sa.Enum(
+                "winners", "losers", "finals", "third_place", name="section", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("pool_index", sa.Integer(), nullable=True),
+        sa.Column("date_index", sa.Integer(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("round_number", sa.Integer(), nullable=False),
+        sa.Column("slot_index", sa.Integer(), nullable=False),
+        sa.Column("round_name", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("is_bracket_reset", sa.Boolean(), nullable=False),
+        sa.Column("registration_a_id", sa.Uuid(), nullable=True),
+        sa.Column("seed_a", sa.Integer(), nullable=True),
+        sa.Column("placeholder_a", sa.Text(), nullable=True),
+        sa.Column("source_match_a_id", sa.Uuid(), nullable=True),
+        sa.Column("player_ids_a", postgresql.ARRAY(sa.Uuid(), as_tuple=True), nullable=True),
+        sa.Column("pickup_entry_ids_a", postgresql.ARRAY(sa.Uuid(), as_tuple=True), nullable=False),
+        sa.Column("registration_b_id", sa.Uuid(), nullable=True),
+        sa.Column("seed_b", sa.Integer(), nullable=True),
+        sa.Column("placeholder_b", sa.Text(), nullable=True),
+        sa.Column("source_match_b_id", sa.Uuid(), nullable=True),
+        sa.Column("player_ids_b", postgresql.ARRAY(sa.Uuid(), as_tuple=True), nullable=True),
+        sa.Column("pickup_entry_ids_b", postgresql.ARRAY(sa.Uuid(), as_tuple=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "scheduled", "live", "final", "bye", "void", name="matchstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("scoring", postgresql.JSONB(), nullable=False),
+        sa.Column("set_points", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("rallies", sa.Text(), nullable=False),
+        sa.Column(
+            "outcome",
+            sa.Enum(
+                "played", "retired", "forfeit", "double_forfeit", name="outcome", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("winner_side", sa.Enum("a", "b", name="side", native_enum=False, length=32), nullable=True),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("finalized_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("court_number", sa.Integer(), nullable=True),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("planned_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("earliest_start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("referee_registration_id", sa.Uuid(), nullable=True),
+        sa.Column("referee_placeholder", sa.Text(), nullable=True),
+        sa.Column("notified_ids", postgresql.ARRAY(sa.Uuid(), as_tuple=True), nullable=False),
+        sa.ForeignKeyConstraint(["event_id"], ["events.id"], name=op.f("fk_matches_event_id")),
+        sa.ForeignKeyConstraint(
+            ["referee_registration_id"], ["registrations.id"], name=op.f("fk_matches_referee_registration_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["registration_a_id"], ["registrations.id"], name=op.f("fk_matches_registration_a_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["registration_b_id"], ["registrations.id"], name=op.f("fk_matches_registration_b_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_matches")),
+    )
+    op.create_index(op.f("ix_matches_event_id"), "matches", ["event_id"], unique=False)
+    op.create_table(
+        "match_changes",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("template", sa.Text(), nullable=False),
+        sa.Column("registration_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_match_changes_actor_id")),
+        sa.ForeignKeyConstraint(
+            ["match_id"], ["matches.id"], name=op.f("fk_match_changes_match_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["registration_id"], ["registrations.id"], name=op.f("fk_match_changes_registration_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_match_changes")),
+    )
+    op.create_index(op.f("ix_match_changes_match_id"), "match_changes", ["match_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_match_changes_match_id"), table_name="match_changes")
+    op.drop_table("match_changes")
+    op.drop_index(op.f("ix_matches_event_id"), table_name="matches")
+    op.drop_table("matches")
     op.drop_index(op.f("ix_lineup_members_user_id"), table_name="lineup_members")
     op.drop_index(
         op.f("ix_lineup_members_event_id_user_id"),
@@ -806,6 +917,8 @@ def downgrade() -> None:
     op.drop_table("free_agents")
     op.drop_index(op.f("ix_event_follows_user_id"), table_name="event_follows")
     op.drop_table("event_follows")
+    op.drop_index(op.f("ix_draws_refresh_at"), table_name="draws")
+    op.drop_table("draws")
     op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
     op.drop_index(op.f("ix_device_tokens_session_id"), table_name="device_tokens")
     op.drop_table("device_tokens")
