@@ -4,12 +4,13 @@
  * RTK Query drops an unused result on invalidation and after a minute, and its cache keys hold
  * coordinates. This slice is therefore persisted instead of RTK Query's own state.
  */
-import { createSlice, isPlainObject, isRejectedWithValue } from '@reduxjs/toolkit';
+import { createSlice, isFulfilled, isPlainObject, isRejectedWithValue } from '@reduxjs/toolkit';
 import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query';
 import { baseApi } from '../api/baseApi';
 import { isConnectionError } from '../api/isConnectionError';
 
 const COORDINATE_NAMES = ['lat', 'lng', 'latitude', 'longitude'];
+const PATCH_SAVE_DELAY_MS = 5000;
 
 export const offlineCacheSlice = createSlice({
   name: 'offlineCache',
@@ -47,18 +48,16 @@ function keepFirstPage({ pages, pageParams }) {
   return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
 }
 
-function saveChangedResults(store, previousQueries, limitsByEndpoint) {
-  for (const [cacheKey, query] of Object.entries(store.getState().api.queries)) {
+function listChangedResults(queries, previousQueries, limitsByEndpoint) {
+  return Object.entries(queries).flatMap(([cacheKey, query]) => {
     if (query.data === undefined || query.data === previousQueries[cacheKey]?.data) {
-      continue;
+      return [];
     }
     const { endpointName, key, isPaged } = describeQuery(query);
     const limit = limitsByEndpoint[endpointName];
-    if (limit) {
-      const data = isPaged ? keepFirstPage(query.data) : query.data;
-      store.dispatch(offlineCacheSlice.actions.resultSaved({ endpointName, key, data, limit }));
-    }
-  }
+    const data = isPaged ? keepFirstPage(query.data) : query.data;
+    return limit ? [{ endpointName, key, data, limit }] : [];
+  });
 }
 
 function restoreSavedResult(store, cacheKey) {
@@ -78,16 +77,49 @@ function restoreSavedResult(store, cacheKey) {
   }
 }
 
-/** Saves each new result, and serves it again when its request cannot reach the server. */
+/**
+ * Saves each new result, and serves it again when its request cannot reach the server.
+ * A response is saved at once. Patches, such as live points, are batched for PATCH_SAVE_DELAY_MS.
+ */
 export function createOfflineCacheMiddleware(limitsByEndpoint) {
+  const unsavedResults = new Map();
+  let saveTimeoutId = null;
+
+  function takeUnsavedResults() {
+    const results = [...unsavedResults.values()];
+    unsavedResults.clear();
+    clearTimeout(saveTimeoutId);
+    saveTimeoutId = null;
+    return results;
+  }
+
+  function saveResults(store) {
+    for (const result of takeUnsavedResults()) {
+      store.dispatch(offlineCacheSlice.actions.resultSaved(result));
+    }
+  }
+
   return (store) => (next) => (action) => {
     const previousQueries = store.getState().api.queries;
     const returnValue = next(action);
-    if (store.getState().api.queries !== previousQueries) {
-      saveChangedResults(store, previousQueries, limitsByEndpoint);
-    }
-    if (isRejectedWithValue(action) && isConnectionError(action.payload)) {
+    const { queries } = store.getState().api;
+    const changedResults =
+      queries === previousQueries
+        ? []
+        : listChangedResults(queries, previousQueries, limitsByEndpoint);
+    changedResults.forEach((result) => unsavedResults.set(result.key, result));
+
+    if (baseApi.util.resetApiState.match(action)) {
+      takeUnsavedResults();
+    } else if (isRejectedWithValue(action) && isConnectionError(action.payload)) {
+      saveResults(store);
       restoreSavedResult(store, action.meta.arg.queryCacheKey);
+    } else if (baseApi.internalActions.onFocusLost.match(action)) {
+      saveResults(store);
+    } else if (changedResults.length > 0 && isFulfilled(action)) {
+      saveResults(store);
+    } else if (changedResults.length > 0) {
+      saveTimeoutId ??= setTimeout(() => saveResults(store), PATCH_SAVE_DELAY_MS);
     }
     return returnValue;
   };

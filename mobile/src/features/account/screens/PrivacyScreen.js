@@ -70,6 +70,12 @@ const SECTIONS = [
 ];
 
 const DATA_CREDITS = [
+  {
+    title: '© OpenStreetMap contributors',
+    subtitle: 'Court locations, ODbL',
+    url: 'https://www.openstreetmap.org/copyright',
+  },
+  { title: 'Wake County open data', subtitle: 'Parks and courts', url: 'https://data.wake.gov' },
   { title: 'GeoNames', subtitle: 'City list, CC BY 4.0', url: 'https://www.geonames.org' },
 ];
 
