@@ -33,9 +33,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(request: Request, error: RequestValidationError) -> JSONResponse:
-        fields = {".".join(map(str, item["loc"][1:] or item["loc"])): item["msg"] for item in error.errors()}
-        message = "; ".join(f"{field}: {reason}" for field, reason in fields.items())
-        return build_error_response(InvalidInputError(message, fields=fields))
+        return build_error_response(InvalidInputError.from_validation_errors(error.errors()))
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:

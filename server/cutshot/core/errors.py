@@ -1,6 +1,7 @@
 """Business failures. Each subclass sets the stable `code` that the app maps to its own words."""
 
-from typing import Any, ClassVar
+from collections.abc import Iterable, Mapping
+from typing import Any, ClassVar, Self
 
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_jsonable_python
@@ -50,6 +51,12 @@ class BodyTooLargeError(ApiError):
 class InvalidInputError(ApiError):
     status_code = 422
     code = "invalid_input"
+
+    @classmethod
+    def from_validation_errors(cls, errors: Iterable[Mapping[str, Any]]) -> Self:
+        """Name each field by its Pydantic location, without the "body" or "query" prefix."""
+        fields = {".".join(map(str, error["loc"][1:] or error["loc"])): error["msg"] for error in errors}
+        return cls("; ".join(f"{field}: {reason}" for field, reason in fields.items()), fields=fields)
 
 
 class RateLimitedError(ApiError):

@@ -27,3 +27,11 @@ async def mark_read(context: Context, user_id: UUID, notification_id: int | None
     if notification_id is not None:
         statement = statement.where(Notification.id == notification_id)
     await context.session.execute(statement.values(read_at=context.now))
+
+
+async def mark_link_read(context: Context, user_id: UUID, link: str) -> None:
+    """Mark the notifications that open `link` as read, because the user has seen that screen."""
+    await context.session.execute(
+        update(Notification).filter_by(user_id=user_id, link=link, read_at=None).values(read_at=context.now)
+    )
+    context.invalidate_tags([user_id], "notifications")

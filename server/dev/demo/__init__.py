@@ -7,6 +7,7 @@ from cutshot.core.settings import Settings
 from cutshot.notifications.models import Notification
 from cutshot.users.models import User
 from dev.demo.bookings import create_demo_bookings
+from dev.demo.chat import create_demo_chat
 from dev.demo.coaching import create_demo_coaching
 from dev.demo.courts import create_demo_courts
 from dev.demo.events import create_demo_events
@@ -25,6 +26,7 @@ DEMO_STEPS = [
     create_demo_matches,
     create_demo_bookings,
     create_demo_coaching,
+    create_demo_chat,
     create_demo_payments,
 ]
 
