@@ -1,5 +1,5 @@
-export declare const addTagTypes: readonly ["events", "payouts", "me", "admin", "coaches", "bookings", "agenda", "payments", "courts", "cards", "registrations", "sessions", "matches", "ratings", "upNext", "notifications", "notificationToggles", "teams"];
-declare const injectedRtkApi: import("@reduxjs/toolkit/query").Api<typeof import("./baseQuery").baseQuery, import("@reduxjs/toolkit/query").UpdateDefinitions<{}, "events" | "payouts" | "me" | "admin" | "coaches" | "bookings" | "agenda" | "payments" | "courts" | "cards" | "registrations" | "sessions" | "matches" | "ratings" | "upNext" | "notifications" | "notificationToggles" | "teams", never> & import("@reduxjs/toolkit/query").EndpointDefinitions, "api", "events" | "payouts" | "me" | "admin" | "coaches" | "bookings" | "agenda" | "payments" | "courts" | "cards" | "registrations" | "sessions" | "matches" | "ratings" | "upNext" | "notifications" | "notificationToggles" | "teams", import("@reduxjs/toolkit/query/react").ReactApiModules>;
+export declare const addTagTypes: readonly ["events", "payouts", "me", "admin", "coaches", "bookings", "agenda", "payments", "courts", "chat", "blocks", "messages", "cards", "registrations", "sessions", "matches", "ratings", "upNext", "notifications", "notificationToggles", "teams"];
+declare const injectedRtkApi: import("@reduxjs/toolkit/query").Api<typeof import("./baseQuery").baseQuery, import("@reduxjs/toolkit/query").UpdateDefinitions<{}, "events" | "payouts" | "me" | "admin" | "coaches" | "bookings" | "agenda" | "payments" | "courts" | "chat" | "blocks" | "messages" | "cards" | "registrations" | "sessions" | "matches" | "ratings" | "upNext" | "notifications" | "notificationToggles" | "teams", never> & import("@reduxjs/toolkit/query").EndpointDefinitions, "api", "events" | "payouts" | "me" | "admin" | "coaches" | "bookings" | "agenda" | "payments" | "courts" | "chat" | "blocks" | "messages" | "cards" | "registrations" | "sessions" | "matches" | "ratings" | "upNext" | "notifications" | "notificationToggles" | "teams", import("@reduxjs/toolkit/query/react").ReactApiModules>;
 export { injectedRtkApi as api };
 export type CheckAccountDeletionApiResponse = DeletionCheck;
 export type CheckAccountDeletionApiArg = void;
@@ -115,6 +115,46 @@ export type DeleteCourtBlockApiResponse = unknown;
 export type DeleteCourtBlockApiArg = {
     courtId: string;
     blockId: string;
+};
+export type ListThreadsApiResponse = PageThreadResponse;
+export type ListThreadsApiArg = {
+    cursor?: string | null;
+    limit?: number;
+};
+export type OpenThreadApiResponse = ThreadResponse;
+export type OpenThreadApiArg = {
+    threadCreate: ThreadCreate;
+};
+export type GetUnreadMessageCountApiResponse = 
+/** status 200 Successful Response */ UnreadMessageCount;
+export type GetUnreadMessageCountApiArg = void;
+export type GetThreadApiResponse = ThreadResponse;
+export type GetThreadApiArg = {
+    threadId: string;
+};
+export type ListMessagesApiResponse = PageMessageResponse;
+export type ListMessagesApiArg = {
+    threadId: string;
+    cursor?: string | null;
+    limit?: number;
+};
+export type BlockPeerApiResponse = unknown;
+export type BlockPeerApiArg = {
+    threadId: string;
+};
+export type ReportPeerApiResponse = unknown;
+export type ReportPeerApiArg = {
+    threadId: string;
+    reportCreate: ReportCreate;
+};
+export type ListBlockedUsersApiResponse = PageUserSummary;
+export type ListBlockedUsersApiArg = {
+    cursor?: string | null;
+    limit?: number;
+};
+export type UnblockUserApiResponse = unknown;
+export type UnblockUserApiArg = {
+    userId: string;
 };
 export type GetCheckoutApiResponse = CheckoutResponse;
 export type GetCheckoutApiArg = {
@@ -807,6 +847,47 @@ export type CourtBlockCreate = {
     endAt: string;
     reason?: string;
     cancelBookingIds?: string[];
+};
+export type MessageResponse = {
+    id: number;
+    threadId: string;
+    senderId: string;
+    clientId: string;
+    body: string;
+    sentAt: string;
+    readAt: string | null;
+};
+export type ThreadResponse = {
+    id: string;
+    coachId: string;
+    playerId: string;
+    peer: UserSummary;
+    peerRole: 'coach' | 'player';
+    isPeerBlocked: boolean;
+    lastMessage: MessageResponse | null;
+    unreadCount: number;
+};
+export type PageThreadResponse = {
+    items: ThreadResponse[];
+    nextCursor: string | null;
+};
+export type ThreadCreate = {
+    coachId: string;
+    playerId: string;
+};
+export type UnreadMessageCount = {
+    unreadCount: number;
+};
+export type PageMessageResponse = {
+    items: MessageResponse[];
+    nextCursor: string | null;
+};
+export type ReportCreate = {
+    reason: string;
+};
+export type PageUserSummary = {
+    items: UserSummary[];
+    nextCursor: string | null;
 };
 export type PurchaseStatus = 'owed' | 'confirmed' | 'closed';
 export type PaymentKind = 'event' | 'court' | 'coaching';
@@ -1592,4 +1673,4 @@ export type RoleRequestCreate = {
     role: 'organizer' | 'coach';
     note?: string;
 };
-export declare const useCheckAccountDeletionQuery: any, useGetCurrentUserQuery: any, useDeleteAccountMutation: any, useGetContactQuery: any, useCountReviewItemsQuery: any, useListReviewItemsQuery: any, useDecideReviewItemMutation: any, useAddEventCountsMutation: any, useListEventCountsQuery: any, useSendSignInEmailMutation: any, useSignInWithCodeMutation: any, useSignInWithLinkMutation: any, useSignInWithProviderMutation: any, useSignOutMutation: any, useListCourtIdsFreeTodayQuery: any, useGetCourtAvailabilityQuery: any, useListCourtSlotsQuery: any, useUpdateSlotAlertMutation: any, useCreateBookingMutation: any, useGetBookingQuery: any, useCancelBookingMutation: any, useRefundBookingMutation: any, useUpdateCourtMutation: any, useGetCourtQuery: any, useListCourtBookingsQuery: any, useListCourtBlocksQuery: any, useCreateCourtBlockMutation: any, useDeleteCourtBlockMutation: any, useGetCheckoutQuery: any, usePayForPurchaseMutation: any, useListCourtsQuery: any, useCreateCourtMutation: any, useListRetiredCourtsQuery: any, useAddCourtPhotoMutation: any, useRemoveCourtPhotoMutation: any, useSuggestCourtCorrectionMutation: any, useListEventsQuery: any, useCreateEventMutation: any, useListCourtEventsQuery: any, useGetEventQuery: any, useDeleteDraftEventMutation: any, usePublishEventMutation: any, useFollowEventMutation: any, useUnfollowEventMutation: any, useListAnnouncementsQuery: any, useGetDrawQuery: any, usePublishDrawMutation: any, useSummarizeFormatQuery: any, usePreviewDrawQuery: any, useUpdatePoolsMutation: any, useGetPlayoffSeedingQuery: any, usePublishPlayoffMutation: any, useWithdrawEntryMutation: any, useReplaceEntryMutation: any, useGetMatchQuery: any, useAddPointsMutation: any, useSaveSetMutation: any, useDeleteLastSetMutation: any, useSubmitResultMutation: any, useUpdateMatchLineupMutation: any, useRecordPickupMatchMutation: any, useDeletePickupMatchMutation: any, useGetUpNextQuery: any, useGetTeamRecordQuery: any, useMoveMatchMutation: any, useDelayScheduleMutation: any, useUpdateCourtCountMutation: any, useSkipLeagueDateMutation: any, usePostponeLeagueDateMutation: any, useListNotificationsQuery: any, useCountUnreadNotificationsQuery: any, useMarkNotificationsReadMutation: any, useListNotificationTogglesQuery: any, useUpdateNotificationToggleMutation: any, useRegisterDeviceTokenMutation: any, useGetPaymentAvailabilityQuery: any, useListPaymentsQuery: any, useListSavedCardsQuery: any, useSaveCardMutation: any, useSetDefaultCardMutation: any, useRemoveSavedCardMutation: any, useGetLeaderboardQuery: any, useGetPlayerRatingsQuery: any, useListRatingHistoryQuery: any, useListRegistrationsQuery: any, useCreateRegistrationMutation: any, useGetRegistrationSummaryQuery: any, useAddGuestRegistrationsMutation: any, useCreateRegistrationExportMutation: any, useApproveRegistrationMutation: any, useRefundRegistrationMutation: any, useMoveRegistrationToWaitlistMutation: any, useReleaseRegistrationMutation: any, useUpdateAttendanceMutation: any, useListEntriesQuery: any, useGetViewerRegistrationQuery: any, useCancelRegistrationMutation: any, useUpdateRegistrationLineupMutation: any, useLeaveLineupMutation: any, useUpdateAutoChargeMutation: any, useListFreeAgentsQuery: any, useJoinFreeAgentsMutation: any, useLeaveFreeAgentsMutation: any, useInviteFreeAgentMutation: any, useListTeamsQuery: any, useCreateTeamMutation: any, useGetTeamPreviewQuery: any, useJoinTeamMutation: any, useGetTeamQuery: any, useRenameTeamMutation: any, useDisbandTeamMutation: any, useResetShareCodeMutation: any, useInviteTeamMemberMutation: any, useAcceptTeamInvitationMutation: any, useUpdateTeamMemberMutation: any, useRemoveTeamMemberMutation: any, useUpdateProfileMutation: any, useUpdateProfilePhotoMutation: any, useRemoveProfilePhotoMutation: any, useRequestRoleMutation: any, useSearchCitiesQuery: any;
+export declare const useCheckAccountDeletionQuery: any, useGetCurrentUserQuery: any, useDeleteAccountMutation: any, useGetContactQuery: any, useCountReviewItemsQuery: any, useListReviewItemsQuery: any, useDecideReviewItemMutation: any, useAddEventCountsMutation: any, useListEventCountsQuery: any, useSendSignInEmailMutation: any, useSignInWithCodeMutation: any, useSignInWithLinkMutation: any, useSignInWithProviderMutation: any, useSignOutMutation: any, useListCourtIdsFreeTodayQuery: any, useGetCourtAvailabilityQuery: any, useListCourtSlotsQuery: any, useUpdateSlotAlertMutation: any, useCreateBookingMutation: any, useGetBookingQuery: any, useCancelBookingMutation: any, useRefundBookingMutation: any, useUpdateCourtMutation: any, useGetCourtQuery: any, useListCourtBookingsQuery: any, useListCourtBlocksQuery: any, useCreateCourtBlockMutation: any, useDeleteCourtBlockMutation: any, useListThreadsQuery: any, useOpenThreadMutation: any, useGetUnreadMessageCountQuery: any, useGetThreadQuery: any, useListMessagesQuery: any, useBlockPeerMutation: any, useReportPeerMutation: any, useListBlockedUsersQuery: any, useUnblockUserMutation: any, useGetCheckoutQuery: any, usePayForPurchaseMutation: any, useListCourtsQuery: any, useCreateCourtMutation: any, useListRetiredCourtsQuery: any, useAddCourtPhotoMutation: any, useRemoveCourtPhotoMutation: any, useSuggestCourtCorrectionMutation: any, useListEventsQuery: any, useCreateEventMutation: any, useListCourtEventsQuery: any, useGetEventQuery: any, useDeleteDraftEventMutation: any, usePublishEventMutation: any, useFollowEventMutation: any, useUnfollowEventMutation: any, useListAnnouncementsQuery: any, useGetDrawQuery: any, usePublishDrawMutation: any, useSummarizeFormatQuery: any, usePreviewDrawQuery: any, useUpdatePoolsMutation: any, useGetPlayoffSeedingQuery: any, usePublishPlayoffMutation: any, useWithdrawEntryMutation: any, useReplaceEntryMutation: any, useGetMatchQuery: any, useAddPointsMutation: any, useSaveSetMutation: any, useDeleteLastSetMutation: any, useSubmitResultMutation: any, useUpdateMatchLineupMutation: any, useRecordPickupMatchMutation: any, useDeletePickupMatchMutation: any, useGetUpNextQuery: any, useGetTeamRecordQuery: any, useMoveMatchMutation: any, useDelayScheduleMutation: any, useUpdateCourtCountMutation: any, useSkipLeagueDateMutation: any, usePostponeLeagueDateMutation: any, useListNotificationsQuery: any, useCountUnreadNotificationsQuery: any, useMarkNotificationsReadMutation: any, useListNotificationTogglesQuery: any, useUpdateNotificationToggleMutation: any, useRegisterDeviceTokenMutation: any, useGetPaymentAvailabilityQuery: any, useListPaymentsQuery: any, useListSavedCardsQuery: any, useSaveCardMutation: any, useSetDefaultCardMutation: any, useRemoveSavedCardMutation: any, useGetLeaderboardQuery: any, useGetPlayerRatingsQuery: any, useListRatingHistoryQuery: any, useListRegistrationsQuery: any, useCreateRegistrationMutation: any, useGetRegistrationSummaryQuery: any, useAddGuestRegistrationsMutation: any, useCreateRegistrationExportMutation: any, useApproveRegistrationMutation: any, useRefundRegistrationMutation: any, useMoveRegistrationToWaitlistMutation: any, useReleaseRegistrationMutation: any, useUpdateAttendanceMutation: any, useListEntriesQuery: any, useGetViewerRegistrationQuery: any, useCancelRegistrationMutation: any, useUpdateRegistrationLineupMutation: any, useLeaveLineupMutation: any, useUpdateAutoChargeMutation: any, useListFreeAgentsQuery: any, useJoinFreeAgentsMutation: any, useLeaveFreeAgentsMutation: any, useInviteFreeAgentMutation: any, useListTeamsQuery: any, useCreateTeamMutation: any, useGetTeamPreviewQuery: any, useJoinTeamMutation: any, useGetTeamQuery: any, useRenameTeamMutation: any, useDisbandTeamMutation: any, useResetShareCodeMutation: any, useInviteTeamMemberMutation: any, useAcceptTeamInvitationMutation: any, useUpdateTeamMemberMutation: any, useRemoveTeamMemberMutation: any, useUpdateProfileMutation: any, useUpdateProfilePhotoMutation: any, useRemoveProfilePhotoMutation: any, useRequestRoleMutation: any, useSearchCitiesQuery: any;

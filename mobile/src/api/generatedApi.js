@@ -9,6 +9,9 @@ export const addTagTypes = [
     'agenda',
     'payments',
     'courts',
+    'chat',
+    'blocks',
+    'messages',
     'cards',
     'registrations',
     'sessions',
@@ -207,6 +210,76 @@ const injectedRtkApi = api
                 method: 'DELETE',
             }),
             invalidatesTags: ['bookings'],
+        }),
+        listThreads: build.query({
+            query: (queryArg) => ({
+                url: `/api/chat/threads`,
+                params: {
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ['chat'],
+        }),
+        openThread: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/chat/threads`,
+                method: 'POST',
+                body: queryArg.threadCreate,
+            }),
+            invalidatesTags: [],
+        }),
+        getUnreadMessageCount: build.query({
+            query: () => ({ url: `/api/chat/unread-count` }),
+            providesTags: ['chat'],
+        }),
+        getThread: build.query({
+            query: (queryArg) => ({
+                url: `/api/chat/threads/${encodeURIComponent(String(queryArg.threadId))}`,
+            }),
+            providesTags: ['blocks'],
+        }),
+        listMessages: build.query({
+            query: (queryArg) => ({
+                url: `/api/chat/threads/${encodeURIComponent(String(queryArg.threadId))}/messages`,
+                params: {
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ['messages'],
+        }),
+        blockPeer: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/chat/threads/${encodeURIComponent(String(queryArg.threadId))}/block`,
+                method: 'POST',
+            }),
+            invalidatesTags: ['blocks', 'chat'],
+        }),
+        reportPeer: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/chat/threads/${encodeURIComponent(String(queryArg.threadId))}/report`,
+                method: 'POST',
+                body: queryArg.reportCreate,
+            }),
+            invalidatesTags: [],
+        }),
+        listBlockedUsers: build.query({
+            query: (queryArg) => ({
+                url: `/api/chat/blocks`,
+                params: {
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ['blocks'],
+        }),
+        unblockUser: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/chat/blocks/${encodeURIComponent(String(queryArg.userId))}`,
+                method: 'DELETE',
+            }),
+            invalidatesTags: ['blocks', 'chat'],
         }),
         getCheckout: build.query({
             query: (queryArg) => ({
@@ -927,4 +1000,4 @@ const injectedRtkApi = api
     overrideExisting: false,
 });
 export { injectedRtkApi as api };
-export const { useCheckAccountDeletionQuery, useGetCurrentUserQuery, useDeleteAccountMutation, useGetContactQuery, useCountReviewItemsQuery, useListReviewItemsQuery, useDecideReviewItemMutation, useAddEventCountsMutation, useListEventCountsQuery, useSendSignInEmailMutation, useSignInWithCodeMutation, useSignInWithLinkMutation, useSignInWithProviderMutation, useSignOutMutation, useListCourtIdsFreeTodayQuery, useGetCourtAvailabilityQuery, useListCourtSlotsQuery, useUpdateSlotAlertMutation, useCreateBookingMutation, useGetBookingQuery, useCancelBookingMutation, useRefundBookingMutation, useUpdateCourtMutation, useGetCourtQuery, useListCourtBookingsQuery, useListCourtBlocksQuery, useCreateCourtBlockMutation, useDeleteCourtBlockMutation, useGetCheckoutQuery, usePayForPurchaseMutation, useListCourtsQuery, useCreateCourtMutation, useListRetiredCourtsQuery, useAddCourtPhotoMutation, useRemoveCourtPhotoMutation, useSuggestCourtCorrectionMutation, useListEventsQuery, useCreateEventMutation, useListCourtEventsQuery, useGetEventQuery, useDeleteDraftEventMutation, usePublishEventMutation, useFollowEventMutation, useUnfollowEventMutation, useListAnnouncementsQuery, useGetDrawQuery, usePublishDrawMutation, useSummarizeFormatQuery, usePreviewDrawQuery, useUpdatePoolsMutation, useGetPlayoffSeedingQuery, usePublishPlayoffMutation, useWithdrawEntryMutation, useReplaceEntryMutation, useGetMatchQuery, useAddPointsMutation, useSaveSetMutation, useDeleteLastSetMutation, useSubmitResultMutation, useUpdateMatchLineupMutation, useRecordPickupMatchMutation, useDeletePickupMatchMutation, useGetUpNextQuery, useGetTeamRecordQuery, useMoveMatchMutation, useDelayScheduleMutation, useUpdateCourtCountMutation, useSkipLeagueDateMutation, usePostponeLeagueDateMutation, useListNotificationsQuery, useCountUnreadNotificationsQuery, useMarkNotificationsReadMutation, useListNotificationTogglesQuery, useUpdateNotificationToggleMutation, useRegisterDeviceTokenMutation, useGetPaymentAvailabilityQuery, useListPaymentsQuery, useListSavedCardsQuery, useSaveCardMutation, useSetDefaultCardMutation, useRemoveSavedCardMutation, useGetLeaderboardQuery, useGetPlayerRatingsQuery, useListRatingHistoryQuery, useListRegistrationsQuery, useCreateRegistrationMutation, useGetRegistrationSummaryQuery, useAddGuestRegistrationsMutation, useCreateRegistrationExportMutation, useApproveRegistrationMutation, useRefundRegistrationMutation, useMoveRegistrationToWaitlistMutation, useReleaseRegistrationMutation, useUpdateAttendanceMutation, useListEntriesQuery, useGetViewerRegistrationQuery, useCancelRegistrationMutation, useUpdateRegistrationLineupMutation, useLeaveLineupMutation, useUpdateAutoChargeMutation, useListFreeAgentsQuery, useJoinFreeAgentsMutation, useLeaveFreeAgentsMutation, useInviteFreeAgentMutation, useListTeamsQuery, useCreateTeamMutation, useGetTeamPreviewQuery, useJoinTeamMutation, useGetTeamQuery, useRenameTeamMutation, useDisbandTeamMutation, useResetShareCodeMutation, useInviteTeamMemberMutation, useAcceptTeamInvitationMutation, useUpdateTeamMemberMutation, useRemoveTeamMemberMutation, useUpdateProfileMutation, useUpdateProfilePhotoMutation, useRemoveProfilePhotoMutation, useRequestRoleMutation, useSearchCitiesQuery, } = injectedRtkApi;
+export const { useCheckAccountDeletionQuery, useGetCurrentUserQuery, useDeleteAccountMutation, useGetContactQuery, useCountReviewItemsQuery, useListReviewItemsQuery, useDecideReviewItemMutation, useAddEventCountsMutation, useListEventCountsQuery, useSendSignInEmailMutation, useSignInWithCodeMutation, useSignInWithLinkMutation, useSignInWithProviderMutation, useSignOutMutation, useListCourtIdsFreeTodayQuery, useGetCourtAvailabilityQuery, useListCourtSlotsQuery, useUpdateSlotAlertMutation, useCreateBookingMutation, useGetBookingQuery, useCancelBookingMutation, useRefundBookingMutation, useUpdateCourtMutation, useGetCourtQuery, useListCourtBookingsQuery, useListCourtBlocksQuery, useCreateCourtBlockMutation, useDeleteCourtBlockMutation, useListThreadsQuery, useOpenThreadMutation, useGetUnreadMessageCountQuery, useGetThreadQuery, useListMessagesQuery, useBlockPeerMutation, useReportPeerMutation, useListBlockedUsersQuery, useUnblockUserMutation, useGetCheckoutQuery, usePayForPurchaseMutation, useListCourtsQuery, useCreateCourtMutation, useListRetiredCourtsQuery, useAddCourtPhotoMutation, useRemoveCourtPhotoMutation, useSuggestCourtCorrectionMutation, useListEventsQuery, useCreateEventMutation, useListCourtEventsQuery, useGetEventQuery, useDeleteDraftEventMutation, usePublishEventMutation, useFollowEventMutation, useUnfollowEventMutation, useListAnnouncementsQuery, useGetDrawQuery, usePublishDrawMutation, useSummarizeFormatQuery, usePreviewDrawQuery, useUpdatePoolsMutation, useGetPlayoffSeedingQuery, usePublishPlayoffMutation, useWithdrawEntryMutation, useReplaceEntryMutation, useGetMatchQuery, useAddPointsMutation, useSaveSetMutation, useDeleteLastSetMutation, useSubmitResultMutation, useUpdateMatchLineupMutation, useRecordPickupMatchMutation, useDeletePickupMatchMutation, useGetUpNextQuery, useGetTeamRecordQuery, useMoveMatchMutation, useDelayScheduleMutation, useUpdateCourtCountMutation, useSkipLeagueDateMutation, usePostponeLeagueDateMutation, useListNotificationsQuery, useCountUnreadNotificationsQuery, useMarkNotificationsReadMutation, useListNotificationTogglesQuery, useUpdateNotificationToggleMutation, useRegisterDeviceTokenMutation, useGetPaymentAvailabilityQuery, useListPaymentsQuery, useListSavedCardsQuery, useSaveCardMutation, useSetDefaultCardMutation, useRemoveSavedCardMutation, useGetLeaderboardQuery, useGetPlayerRatingsQuery, useListRatingHistoryQuery, useListRegistrationsQuery, useCreateRegistrationMutation, useGetRegistrationSummaryQuery, useAddGuestRegistrationsMutation, useCreateRegistrationExportMutation, useApproveRegistrationMutation, useRefundRegistrationMutation, useMoveRegistrationToWaitlistMutation, useReleaseRegistrationMutation, useUpdateAttendanceMutation, useListEntriesQuery, useGetViewerRegistrationQuery, useCancelRegistrationMutation, useUpdateRegistrationLineupMutation, useLeaveLineupMutation, useUpdateAutoChargeMutation, useListFreeAgentsQuery, useJoinFreeAgentsMutation, useLeaveFreeAgentsMutation, useInviteFreeAgentMutation, useListTeamsQuery, useCreateTeamMutation, useGetTeamPreviewQuery, useJoinTeamMutation, useGetTeamQuery, useRenameTeamMutation, useDisbandTeamMutation, useResetShareCodeMutation, useInviteTeamMemberMutation, useAcceptTeamInvitationMutation, useUpdateTeamMemberMutation, useRemoveTeamMemberMutation, useUpdateProfileMutation, useUpdateProfilePhotoMutation, useRemoveProfilePhotoMutation, useRequestRoleMutation, useSearchCitiesQuery, } = injectedRtkApi;

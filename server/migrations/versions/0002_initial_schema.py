@@ -86,6 +86,36 @@ def upgrade() -> None:
         sa.UniqueConstraint("username", name=op.f("uq_users_username")),
     )
     op.create_table(
+        "blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id")),
+        sa.ForeignKeyConstraint(["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id")),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "chat_threads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("coach_id", sa.Uuid(), nullable=False),
+        sa.Column("player_id", sa.Uuid(), nullable=False),
+        sa.Column("last_message_id", sa.BigInteger(), nullable=True),
+        sa.ForeignKeyConstraint(["coach_id"], ["users.id"], name=op.f("fk_chat_threads_coach_id")),
+        sa.ForeignKeyConstraint(["player_id"], ["users.id"], name=op.f("fk_chat_threads_player_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_threads")),
+    )
+    op.create_index(
+        op.f("ix_chat_threads_coach_id_player_id"), "chat_threads", ["coach_id", "player_id"], unique=True
+    )
+    op.create_index(op.f("ix_chat_threads_player_id"), "chat_threads", ["player_id"], unique=False)
+    op.create_table(
+        "coaches",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_certified", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_coaches_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_coaches")),
+    )
+    op.create_table(
         "court_blocks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("court_id", sa.Uuid(), nullable=False),
@@ -507,6 +537,31 @@ def upgrade() -> None:
         postgresql_where=sa.text("match_count >= 5"),
     )
     op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("reported_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("message_bodies", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("open", "dismissed", "suspended", name="reportstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("decision_reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["reported_id"], ["users.id"], name=op.f("fk_reports_reported_id")),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(
+        op.f("ix_reports_reporter_id_reported_id"),
+        "reports",
+        ["reporter_id", "reported_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_table(
         "role_requests",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -650,6 +705,32 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("event_id", "user_id", name=op.f("pk_free_agents")),
     )
     op.create_index(op.f("ix_free_agents_user_id"), "free_agents", ["user_id"], unique=False)
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["chat_threads.id"], name=op.f("fk_messages_thread_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+    )
+    op.create_index(
+        op.f("ix_messages_sender_id_client_id"), "messages", ["sender_id", "client_id"], unique=True
+    )
+    op.create_index(op.f("ix_messages_thread_id_id"), "messages", ["thread_id", "id"], unique=False)
+    op.create_index(
+        "ix_messages_unread",
+        "messages",
+        ["thread_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
     op.create_table(
         "recorded_results",
         sa.Column("match_id", sa.Uuid(), nullable=False),
@@ -913,6 +994,10 @@ def downgrade() -> None:
     op.drop_table("registrations")
     op.drop_index(op.f("ix_recorded_results_division_sequence"), table_name="recorded_results")
     op.drop_table("recorded_results")
+    op.drop_index("ix_messages_unread", table_name="messages", postgresql_where=sa.text("read_at IS NULL"))
+    op.drop_index(op.f("ix_messages_thread_id_id"), table_name="messages")
+    op.drop_index(op.f("ix_messages_sender_id_client_id"), table_name="messages")
+    op.drop_table("messages")
     op.drop_index(op.f("ix_free_agents_user_id"), table_name="free_agents")
     op.drop_table("free_agents")
     op.drop_index(op.f("ix_event_follows_user_id"), table_name="event_follows")
@@ -940,6 +1025,12 @@ def downgrade() -> None:
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.drop_table("role_requests")
+    op.drop_index(
+        op.f("ix_reports_reporter_id_reported_id"),
+        table_name="reports",
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.drop_table("reports")
     op.drop_index(
         "ix_ratings_leaderboard", table_name="ratings", postgresql_where=sa.text("match_count >= 5")
     )
@@ -1011,6 +1102,12 @@ def downgrade() -> None:
     op.drop_table("court_bookings")
     op.drop_index(op.f("ix_court_blocks_court_id_end_at_id"), table_name="court_blocks")
     op.drop_table("court_blocks")
+    op.drop_table("coaches")
+    op.drop_index(op.f("ix_chat_threads_player_id"), table_name="chat_threads")
+    op.drop_index(op.f("ix_chat_threads_coach_id_player_id"), table_name="chat_threads")
+    op.drop_table("chat_threads")
+    op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
+    op.drop_table("blocks")
     op.drop_table("users")
     op.drop_index(op.f("ix_sign_in_challenges_email"), table_name="sign_in_challenges")
     op.drop_index(op.f("ix_sign_in_challenges_client_hash"), table_name="sign_in_challenges")
