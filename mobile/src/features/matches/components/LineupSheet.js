@@ -14,17 +14,21 @@ import {
 } from '../../../components';
 import { pluralize } from '../../../utils/text';
 
-const MAX_DOUBLES_SIZE = 2;
+const DOUBLES_SIZE = 2;
 
+/** Singles and doubles need exactly `size` players. A larger team may rotate extras in or play short. */
 function createLineupSchema(size) {
-  const isExactSize = size <= MAX_DOUBLES_SIZE;
-  const message = `Pick ${isExactSize ? '' : 'at least '}${pluralize(size, 'player')}, counting any substitute.`;
+  const isExactSize = size <= DOUBLES_SIZE;
+  const expectedCount = isExactSize
+    ? pluralize(size, 'player')
+    : `at least ${DOUBLES_SIZE} players`;
+  const message = `Pick ${expectedCount}, counting any substitute.`;
 
   return yup.object({
     substituteUsername: yup.string().trim(),
     userIds: yup.array().test('player-count', message, (userIds, { parent }) => {
       const playerCount = userIds.length + (parent.substituteUsername ? 1 : 0);
-      return isExactSize ? playerCount === size : playerCount >= size;
+      return isExactSize ? playerCount === size : playerCount >= DOUBLES_SIZE;
     }),
   });
 }

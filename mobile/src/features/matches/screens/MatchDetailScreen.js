@@ -2,6 +2,7 @@ import { useGetMatchQuery } from '../../../api/generatedApi';
 import { Button, Card, QueryState, Screen, SectionHeader, Text } from '../../../components';
 import { useIsOffline } from '../../../services/connectivity';
 import { ChangeLog } from '../components/ChangeLog';
+import { DeleteMatchButton } from '../components/DeleteMatchButton';
 import { Lineup } from '../components/Lineup';
 import { MatchFacts } from '../components/MatchFacts';
 import { Scoreboard } from '../components/Scoreboard';
@@ -51,6 +52,10 @@ export function MatchDetailScreen({ route, navigation }) {
     <Screen
       title={detail?.match.name ?? 'Match'}
       subtitle={detail?.eventName}
+      actions={
+        detail?.match.stage === 'pickup' &&
+        detail.canCorrect && <DeleteMatchButton matchId={matchId} />
+      }
       onRefresh={query.refetch}
       offlineMessage="You're offline. The score may have moved on."
       footer={

@@ -84,6 +84,18 @@ describe('MatchDetailScreen', () => {
     expect(await screen.findByText('Net Gains forfeited')).toBeOnTheScreen();
   });
 
+  it('deletes a pickup result after confirmation', async () => {
+    const match = buildMatch({ stage: 'pickup', status: 'final', outcome: 'played' });
+    const { fakeApi, navigation } = await renderMatch({ match, canCorrect: true });
+    fakeApi.setResponse('DELETE /api/pickup-matches/match-1', {});
+
+    fireEvent.press(await screen.findByLabelText('Delete this result'));
+    fireEvent.press(await screen.findByLabelText('Delete result'));
+
+    await screen.findByText('Result deleted');
+    expect(navigation.goBack).toHaveBeenCalled();
+  });
+
   it('saves a lineup with a substitute', async () => {
     const { fakeApi } = await renderMatch({ lineupA: editableLineup });
 
