@@ -1,15 +1,25 @@
-import { ScrollView, View } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { makeStyles } from '../../theme';
+import { makeStyles, useTheme } from '../../theme';
 import { Text } from '../display/Text';
 import { Touchable } from './Touchable';
 
 export function ContentTabs({ options, value, onChange }) {
+  const { spacing } = useTheme();
   const styles = useStyles();
+  const scrollViewRef = useRef(null);
+  const windowWidth = useWindowDimensions().width;
+
+  function scrollTabIntoView({ nativeEvent: { layout } }) {
+    const overflow = layout.x + layout.width + spacing.gutter - windowWidth;
+    scrollViewRef.current?.scrollTo({ x: Math.max(overflow, 0), animated: false });
+  }
 
   return (
     <View role="tablist" style={styles.bar}>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}
@@ -23,6 +33,7 @@ export function ContentTabs({ options, value, onChange }) {
               aria-selected={isSelected}
               label={option.label}
               onPress={() => onChange(option.value)}
+              onLayout={isSelected ? scrollTabIntoView : undefined}
               style={[styles.tab, isSelected && styles.selected]}
             >
               <Text variant="bodyStrong" color={isSelected ? 'text' : 'textSecondary'}>

@@ -32,7 +32,7 @@ function SheetPanel({ title, onClose, footer, scroll = true, children }) {
     });
 
   return (
-    <Animated.View aria-modal style={[styles.panel, { paddingBottom: insets.bottom }, dragStyle]}>
+    <Animated.View style={[styles.panel, { paddingBottom: insets.bottom }, dragStyle]}>
       <GestureHandlerRootView style={styles.header}>
         <GestureDetector gesture={dragGesture}>
           <View>
@@ -70,7 +70,13 @@ export function BottomSheet({ visible, onClose, onHidden, ...panelProps }) {
   const insets = useSafeAreaInsets();
 
   return (
-    <QueuedModal visible={visible} onClose={onClose} onHidden={onHidden} style={styles.modal}>
+    <QueuedModal
+      visible={visible}
+      onClose={onClose}
+      onHidden={onHidden}
+      aria-label={panelProps.title}
+      style={styles.modal}
+    >
       <KeyboardAvoidingView
         behavior="padding"
         pointerEvents="box-none"

@@ -18,6 +18,7 @@ export function ConfirmDialog({
   return (
     <QueuedModal
       visible={visible}
+      aria-label={title}
       onClose={() => onAnswer(false)}
       animationIn="fadeIn"
       animationOut="fadeOut"

@@ -45,12 +45,13 @@ export function PagedList({
   empty,
   skeleton,
   grouped = false,
+  onRefresh = query.refetch,
   contentContainerStyle,
   ...listProps
 }) {
   const styles = useStyles();
   const paddingBottom = useContentBottomInset();
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(() => (query.isUninitialized ? null : onRefresh()));
   const isLoaded = query.currentData !== undefined;
   const rows = isLoaded ? (items ?? []) : [];
 

@@ -1,4 +1,5 @@
 import { useCallback, useState } from 'react';
+import { useDispatch } from 'react-redux';
 
 import { api, useGetPlayerRatingsQuery } from '../../../api/generatedApi';
 import { usePagedList } from '../../../api/usePagedList';
@@ -15,6 +16,7 @@ const DEFAULT_DIVISION = 'BB';
 
 export function RankingsScreen({ navigation }) {
   const styles = useStyles();
+  const dispatch = useDispatch();
   const user = useCurrentUser();
   const [selectedDivision, setSelectedDivision] = useState(null);
   const ownRatings = useGetPlayerRatingsQuery({ userId: user.id });
@@ -32,6 +34,11 @@ export function RankingsScreen({ navigation }) {
     (userId) => navigation.navigate('PlayerRating', { userId, division }),
     [navigation, division],
   );
+
+  function refreshRatings() {
+    dispatch(api.util.invalidateTags(['ratings']));
+    return leaderboard.refetch();
+  }
 
   const header = viewerStanding && (
     <>
@@ -71,6 +78,7 @@ export function RankingsScreen({ navigation }) {
           />
         )}
         header={header}
+        onRefresh={refreshRatings}
         skeleton={<SkeletonList variant="row" count={8} />}
         empty={{
           icon: 'podium-gold',
