@@ -22,6 +22,7 @@ const fakes = createFakeAdapters(config);
 const services = createServices(config, {
   ...createNativeAdapters(config),
   appleSignIn: fakes.appleSignIn,
+  cardProcessor: fakes.cardProcessor,
   googleSignIn: fakes.googleSignIn,
 });
 

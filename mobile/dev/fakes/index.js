@@ -1,7 +1,9 @@
+import { createFakeCardProcessor } from './cardProcessor';
 import { fakeDatePicker } from './datePicker';
 import { createFakeDeepLinks } from './deepLinks';
 import { createFakeGeolocation } from './geolocation';
 import { createFakeIdentityProvider } from './identityProvider';
+import { createFakeNotifications } from './notifications';
 import {
   createFakeClipboard,
   createFakeCrashReporter,
@@ -14,9 +16,10 @@ import { fakeTokenStorage } from './tokenStorage';
 const SAMPLE_IMAGE = { uri: 'file:///photo.jpg', name: 'photo.jpg', type: 'image/jpeg' };
 
 /** Returns a stand-in for each adapter in src/services/native. */
-export function createFakeAdapters() {
+export function createFakeAdapters(config) {
   return {
     appleSignIn: createFakeIdentityProvider({ email: 'ada@example.com', displayName: 'Ada Finch' }),
+    cardProcessor: createFakeCardProcessor(config),
     clipboard: createFakeClipboard(),
     crashReporter: createFakeCrashReporter(),
     datePicker: fakeDatePicker,
@@ -26,6 +29,7 @@ export function createFakeAdapters() {
     haptics: createFakeHaptics(),
     imagePicker: { pickImage: async () => SAMPLE_IMAGE },
     keepAwake: createFakeKeepAwake(),
+    notifications: createFakeNotifications(),
     sharing: createFakeSharing(),
     tokenStorage: fakeTokenStorage,
   };

@@ -1,1 +1,6 @@
-export default {};
+import { notificationPermissionSlice } from './notificationPermissionSlice';
+
+export default {
+  reducers: { notificationPermission: notificationPermissionSlice.reducer },
+  offlineEndpoints: { listNotifications: 1, listNotificationToggles: 1 },
+};

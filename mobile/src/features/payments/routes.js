@@ -1,3 +1,13 @@
+import { CheckoutResultScreen } from './screens/CheckoutResultScreen';
+import { CheckoutScreen } from './screens/CheckoutScreen';
+import { PaymentHistoryScreen } from './screens/PaymentHistoryScreen';
+import { SavedCardsScreen } from './screens/SavedCardsScreen';
+
 export default {
-  screens: [],
+  screens: [
+    { name: 'Checkout', component: CheckoutScreen, path: 'checkout/:kind/:purchaseId' },
+    { name: 'CheckoutResult', component: CheckoutResultScreen },
+    { name: 'PaymentHistory', component: PaymentHistoryScreen, path: 'payments' },
+    { name: 'SavedCards', component: SavedCardsScreen },
+  ],
 };

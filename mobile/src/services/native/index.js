@@ -1,4 +1,5 @@
 import { appleSignIn } from './appleSignIn';
+import { cardProcessor } from './cardProcessor';
 import { clipboard } from './clipboard';
 import { createCrashReporter } from './crashReporter';
 import { datePicker } from './datePicker';
@@ -8,12 +9,14 @@ import { createGoogleSignIn } from './googleSignIn';
 import { haptics } from './haptics';
 import { imagePicker } from './imagePicker';
 import { keepAwake } from './keepAwake';
+import { createNotifications } from './notifications';
 import { sharing } from './sharing';
 import { tokenStorage } from './tokenStorage';
 
 export function createNativeAdapters(config) {
   return {
     appleSignIn,
+    cardProcessor,
     clipboard,
     crashReporter: createCrashReporter(),
     datePicker,
@@ -23,6 +26,7 @@ export function createNativeAdapters(config) {
     haptics,
     imagePicker,
     keepAwake,
+    notifications: createNotifications(),
     sharing,
     tokenStorage,
   };

@@ -1,0 +1,19 @@
+import { ListRow } from '../../../components';
+import { isCardExpired } from '../cardInput';
+import { formatCardExpiry, formatCardName } from '../paymentText';
+
+export function SavedCardRow({ card, isDeclined = false, ...rowProps }) {
+  const isExpired = isCardExpired(card);
+  const hasProblem = isDeclined || isExpired;
+  const expiryText = `${isExpired ? 'Expired' : 'Expires'} ${formatCardExpiry(card)}`;
+
+  return (
+    <ListRow
+      icon={hasProblem ? 'credit-card-off-outline' : 'credit-card-outline'}
+      title={formatCardName(card.brand, card.lastDigits)}
+      subtitle={isDeclined ? 'Declined' : expiryText}
+      subtitleColor={hasProblem ? 'error' : 'textSecondary'}
+      {...rowProps}
+    />
+  );
+}
