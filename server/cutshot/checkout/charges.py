@@ -5,7 +5,7 @@ from cutshot.context import Context, Runtime
 from cutshot.integrations.payment_processor import IntentStatus, PaymentProcessor
 from cutshot.payments.models import Payment, PaymentStatus
 from cutshot.payments.processing import (
-    claim_due_payments,
+    claim_due_rows,
     get_processor_or_raise,
     suppress_processor_outage,
 )
@@ -48,7 +48,7 @@ async def settle_due_payments(runtime: Runtime) -> None:
     """Send automatic charges, and close the payments that are released or whose outcome is unknown."""
     async with runtime.open_context() as context:
         is_uncharged = Payment.status.in_([PaymentStatus.PENDING, PaymentStatus.FAILED])
-        async for payment in claim_due_payments(context, is_uncharged):
+        async for payment in claim_due_rows(context, Payment, is_uncharged):
             with suppress_processor_outage(payment_id=payment.id):
                 if payment.is_off_session and payment.released_at is None:
                     await charge_payment(context, payment)

@@ -1,7 +1,5 @@
 """Records what the processor reported about a payment. Recording an outcome twice changes nothing."""
 
-from uuid import UUID
-
 from cutshot.checkout.handlers import PURCHASE_HANDLERS, AutomaticChargeHandler
 from cutshot.context import Context
 from cutshot.integrations.payment_processor import Intent, IntentStatus
@@ -32,8 +30,7 @@ async def record_outcome(context: Context, payment: Payment, intent: Intent) -> 
         payment.process_at = None
     elif payment.status == PaymentStatus.PENDING and payment.attempt_number == attempt_number:
         await record_decline(context, payment, intent, is_owed=is_owed)
-    user_ids: list[UUID] = [payment.user_id] if payment.user_id else []
-    context.invalidate_tags(user_ids, "payments", "agenda")
+    context.invalidate_tags(filter(None, [payment.user_id, payment.payee_id]), "payments", "agenda")
 
 
 async def record_charge(context: Context, payment: Payment, purchase: Purchase, *, is_owed: bool) -> None:

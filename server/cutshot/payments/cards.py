@@ -7,7 +7,7 @@ from sqlalchemy import delete, select, update
 from cutshot.context import Context, Runtime
 from cutshot.core.errors import ConflictError, NotFoundError
 from cutshot.payments.models import Payment, RemovedCard, SavedCard
-from cutshot.payments.processing import get_processor_or_raise, suppress_processor_outage
+from cutshot.payments.processing import claim_due_rows, get_processor_or_raise, suppress_processor_outage
 from cutshot.users.models import User
 
 MAX_SAVED_CARDS = 10
@@ -92,19 +92,15 @@ async def remove_card(context: Context, user_id: UUID, card_id: UUID) -> None:
 
 
 def queue_detachment(context: Context, card: SavedCard) -> None:
-    context.session.add(RemovedCard(payment_method_id=card.payment_method_id))
+    context.session.add(RemovedCard(payment_method_id=card.payment_method_id, process_at=context.now))
 
 
 async def detach_removed_cards(runtime: Runtime) -> None:
     async with runtime.open_context() as context:
-        payment_method_ids = list(await context.session.scalars(select(RemovedCard.payment_method_id)))
-        for payment_method_id in payment_method_ids:
-            await context.commit()
-            with suppress_processor_outage():
-                await get_processor_or_raise(context).detach_card(payment_method_id)
-                await context.session.execute(
-                    delete(RemovedCard).filter_by(payment_method_id=payment_method_id)
-                )
+        async for card in claim_due_rows(context, RemovedCard):
+            with suppress_processor_outage(removed_card_id=card.id):
+                await get_processor_or_raise(context).detach_card(card.payment_method_id)
+                await context.session.execute(delete(RemovedCard).filter_by(id=card.id))
 
 
 async def remove_user_data(context: Context, user_id: UUID) -> None:

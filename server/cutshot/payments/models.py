@@ -23,7 +23,14 @@ class PaymentStatus(StrEnum):
     REFUNDED = "refunded"
 
 
-class Payment(Base):
+class ProcessorTask:
+    """A row that is committed before its call to the processor, which a job repeats until it answers."""
+
+    # When a job next makes the call; null when no call is outstanding.
+    process_at: Mapped[datetime | None]
+
+
+class Payment(ProcessorTask, Base):
     """One intent of the processor. It is charged at most once, however many attempts it takes."""
 
     __tablename__ = "payments"
@@ -31,6 +38,11 @@ class Payment(Base):
         Index(None, "purchase_id", unique=True, postgresql_where=text("released_at IS NULL")),
         Index(None, "user_id", "paid_at", "id"),
         Index(None, "payee_id", "source_id"),
+        Index(
+            "ix_payments_awaiting_payout",
+            "payee_id",
+            postgresql_where=text("payee_id IS NOT NULL AND released_at IS NULL AND paid_out_at IS NULL"),
+        ),
         Index(None, "process_at", postgresql_where=text("process_at IS NOT NULL")),
     )
 
@@ -64,8 +76,8 @@ class Payment(Base):
     # Set when the purchase no longer owes this payment: its intent is cancelled, or its charge refunded.
     released_at: Mapped[datetime | None]
     refunded_at: Mapped[datetime | None]
-    # When a job next calls the processor for this payment; null when no call is outstanding.
-    process_at: Mapped[datetime | None]
+    # Set when a payout includes this payment.
+    paid_out_at: Mapped[datetime | None]
 
 
 IS_COLLECTED: ColumnElement[bool] = and_(
@@ -89,7 +101,7 @@ class SavedCard(Base):
     created_at: Mapped[datetime]
 
 
-class RemovedCard(Base):
+class RemovedCard(ProcessorTask, Base):
     """A payment method that a job has yet to detach at the processor."""
 
     __tablename__ = "removed_cards"

@@ -3,6 +3,7 @@
 from collections.abc import AsyncIterator, Iterator
 from contextlib import contextmanager
 from datetime import timedelta
+from typing import TypeVar
 from uuid import UUID
 
 import structlog
@@ -11,9 +12,11 @@ from sqlalchemy import ColumnElement, select
 from cutshot.context import Context
 from cutshot.core.errors import ConflictError
 from cutshot.integrations.payment_processor import PaymentProcessor, ProcessorUnavailableError
-from cutshot.payments.models import Payment
+from cutshot.payments.models import Payment, ProcessorTask
 
 RETRY_DELAY = timedelta(seconds=30)
+
+RowT = TypeVar("RowT", bound=ProcessorTask)
 
 logger = structlog.get_logger()
 
@@ -40,18 +43,20 @@ async def lock_payment(context: Context, payment_id: UUID) -> Payment:
     return await context.session.get_one(Payment, payment_id, with_for_update=True, populate_existing=True)
 
 
-async def claim_due_payments(context: Context, condition: ColumnElement[bool]) -> AsyncIterator[Payment]:
-    """Yield each due payment with no lock held, after postponing it so that other workers skip it."""
+async def claim_due_rows(
+    context: Context, model: type[RowT], *conditions: ColumnElement[bool]
+) -> AsyncIterator[RowT]:
+    """Yield each due row with no lock held, after postponing it so that other workers skip it."""
     statement = (
-        select(Payment)
-        .where(Payment.process_at <= context.now, condition)
-        .order_by(Payment.process_at)
+        select(model)
+        .where(model.process_at <= context.now, *conditions)
+        .order_by(model.process_at)
         .limit(1)
         .with_for_update(skip_locked=True)
         .execution_options(populate_existing=True)
     )
-    while payment := await context.session.scalar(statement):
-        payment.process_at = context.now + RETRY_DELAY
+    while row := await context.session.scalar(statement):
+        row.process_at = context.now + RETRY_DELAY
         await context.commit()
-        yield payment
+        yield row
         await context.commit()

@@ -8,7 +8,7 @@ from cutshot.notifications.models import NotificationCategory
 from cutshot.notifications.service import NotificationContent, notify_users
 from cutshot.payments.models import Payment, PaymentStatus
 from cutshot.payments.processing import (
-    claim_due_payments,
+    claim_due_rows,
     get_processor_or_raise,
     lock_payment,
     suppress_processor_outage,
@@ -25,7 +25,7 @@ def send_refunds_after_commit(context: Context) -> None:
 
 async def send_due_refunds(runtime: Runtime) -> None:
     async with runtime.open_context() as context:
-        async for payment in claim_due_payments(context, Payment.status == PaymentStatus.SUCCEEDED):
+        async for payment in claim_due_rows(context, Payment, Payment.status == PaymentStatus.SUCCEEDED):
             with suppress_processor_outage(payment_id=payment.id):
                 await send_refund(context, payment)
 

@@ -125,3 +125,14 @@ async def sum_collected_cents(
         .group_by(Payment.source_id)
     )
     return {source_id: total_cents for source_id, total_cents in rows if source_id}
+
+
+async def mark_paid_out(context: Context, source_id: UUID) -> int:
+    """Mark the collected payments of an event or a coach session as paid out, and return their cents."""
+    amounts = await context.session.scalars(
+        update(Payment)
+        .where(Payment.source_id == source_id, IS_COLLECTED, Payment.paid_out_at.is_(None))
+        .values(paid_out_at=context.now)
+        .returning(Payment.amount_cents)
+    )
+    return sum(amounts)

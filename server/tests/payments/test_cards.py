@@ -7,6 +7,7 @@ from sqlalchemy import select
 from cutshot.integrations.payment_processor import InvalidPaymentMethodError
 from cutshot.payments import cards
 from cutshot.payments.models import Payment, PaymentKind
+from cutshot.payments.processing import RETRY_DELAY
 from tests.factories.payments import create_payment, save_card, tokenize_card
 from tests.support import fetch_all, get_error
 
@@ -49,13 +50,14 @@ async def test_removing_default_card_makes_remaining_card_default(player):
     assert await list_cards(player) == [("4444", True)]
 
 
-async def test_removed_card_is_detached_after_processor_recovers(player, processor, runtime):
+async def test_removed_card_is_detached_after_processor_recovers(player, processor, runtime, clock):
     payment_method_id = await tokenize_card(player)
     card = await player.post_json("/api/cards", {"paymentMethodId": payment_method_id})
     await player.request_json("DELETE", f"/api/cards/{card['id']}")
     processor.inject_failure("detach_card")
 
     await cards.detach_removed_cards(runtime)
+    clock.advance_time(RETRY_DELAY)
     await cards.detach_removed_cards(runtime)
 
     with pytest.raises(InvalidPaymentMethodError):

@@ -1,3 +1,7 @@
+import { ReminderListener } from './components/ReminderListener';
+import { ScheduleScreen } from './screens/ScheduleScreen';
+
 export default {
-  screens: [],
+  screens: [{ name: 'Schedule', component: ScheduleScreen, path: 'schedule' }],
+  listeners: [ReminderListener],
 };

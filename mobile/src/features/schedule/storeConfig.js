@@ -1,1 +1,1 @@
-export default {};
+export default { offlineEndpoints: { getUpcomingAgenda: 1, listPastAgendaItems: 1 } };

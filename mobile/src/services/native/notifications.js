@@ -50,7 +50,11 @@ async function buildNotification(id, { channel, title, body, link, notificationI
     title: escapeText(title),
     body: escapeText(body),
     data: notificationId ? { link, notificationId: String(notificationId) } : { link },
-    android: { channelId: channel.id, smallIcon: 'ic_notification', pressAction: { id: 'default' } },
+    android: {
+      channelId: channel.id,
+      smallIcon: 'ic_notification',
+      pressAction: { id: 'default' },
+    },
     ios: { sound: 'default' },
   };
 }

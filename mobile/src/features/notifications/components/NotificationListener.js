@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
 import {
   useMarkNotificationsReadMutation,
   useRegisterDeviceTokenMutation,
@@ -9,6 +9,7 @@ import { navigationRef } from '../../../navigation/navigationRef';
 import { useOpenLink } from '../../../navigation/useOpenLink';
 import { useServices } from '../../../services/ServicesContext';
 import { useSocketEvent } from '../../../services/socket';
+import { selectToken } from '../../../store/sessionSlice';
 import { NOTIFICATION_CATEGORIES } from '../categories';
 import { notificationPermissionChanged } from '../notificationPermissionSlice';
 
@@ -24,6 +25,7 @@ function isChatOnScreen(link) {
 /** Shows the server's pushes on the device, and opens the link of one that is pressed. */
 export function NotificationListener() {
   const dispatch = useDispatch();
+  const store = useStore();
   const openLink = useOpenLink();
   const { notifications, crashReporter } = useServices();
   const [markRead] = useMarkNotificationsReadMutation();
@@ -58,6 +60,16 @@ export function NotificationListener() {
         }
       }),
     [markRead, notifications, openLink],
+  );
+
+  // Android also unmounts the app when it is closed, and reminders have to outlive that.
+  useEffect(
+    () => () => {
+      if (!selectToken(store.getState())) {
+        notifications.cancelAll().catch(crashReporter.recordError);
+      }
+    },
+    [crashReporter, notifications, store],
   );
 
   useSocketEvent('notification:new', ({ id, category, title, body, link }) => {

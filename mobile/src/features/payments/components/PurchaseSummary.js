@@ -1,17 +1,6 @@
-import {
-  Card,
-  DetailRow,
-  Divider,
-  IconTile,
-  Row,
-  Stack,
-  SurfaceCover,
-  Text,
-} from '../../../components';
+import { Card, DetailRow, Divider, Row, Stack, Text } from '../../../components';
 import { formatExactMoney } from '../paymentText';
-import { PURCHASE_KINDS } from '../purchaseKinds';
-
-const THUMBNAIL_SIZE = 64;
+import { PurchaseThumbnail } from './PurchaseThumbnail';
 
 /** `children` are further detail rows, shown above the total. */
 export function PurchaseSummary({ kind, checkout, children }) {
@@ -20,11 +9,7 @@ export function PurchaseSummary({ kind, checkout, children }) {
   return (
     <Card gap="md">
       <Row gap="md">
-        {checkout.surface ? (
-          <SurfaceCover surface={checkout.surface} id={checkout.sourceId} size={THUMBNAIL_SIZE} />
-        ) : (
-          <IconTile icon={PURCHASE_KINDS[kind].icon} size={THUMBNAIL_SIZE} />
-        )}
+        <PurchaseThumbnail kind={kind} purchase={checkout} size={64} />
         <Stack gap={null} flex>
           <Text variant="cardTitle" numberOfLines={3}>
             {checkout.title}
