@@ -1,5 +1,5 @@
-export declare const addTagTypes: readonly ["events", "payouts", "me", "admin", "coaches", "bookings", "agenda", "payments", "courts", "chat", "blocks", "messages", "cards", "registrations", "sessions", "matches", "ratings", "upNext", "notifications", "notificationToggles", "teams"];
-declare const injectedRtkApi: import("@reduxjs/toolkit/query").Api<typeof import("./baseQuery").baseQuery, import("@reduxjs/toolkit/query").UpdateDefinitions<{}, "events" | "payouts" | "me" | "admin" | "coaches" | "bookings" | "agenda" | "payments" | "courts" | "chat" | "blocks" | "messages" | "cards" | "registrations" | "sessions" | "matches" | "ratings" | "upNext" | "notifications" | "notificationToggles" | "teams", never> & import("@reduxjs/toolkit/query").EndpointDefinitions, "api", "events" | "payouts" | "me" | "admin" | "coaches" | "bookings" | "agenda" | "payments" | "courts" | "chat" | "blocks" | "messages" | "cards" | "registrations" | "sessions" | "matches" | "ratings" | "upNext" | "notifications" | "notificationToggles" | "teams", import("@reduxjs/toolkit/query/react").ReactApiModules>;
+export declare const addTagTypes: readonly ["events", "payouts", "me", "admin", "coaches", "agenda", "bookings", "payments", "courts", "chat", "blocks", "messages", "cards", "registrations", "sessions", "matches", "ratings", "upNext", "notifications", "notificationToggles", "teams"];
+declare const injectedRtkApi: import("@reduxjs/toolkit/query").Api<typeof import("./baseQuery").baseQuery, import("@reduxjs/toolkit/query").UpdateDefinitions<{}, "events" | "payouts" | "me" | "admin" | "coaches" | "agenda" | "bookings" | "payments" | "courts" | "chat" | "blocks" | "messages" | "cards" | "registrations" | "sessions" | "matches" | "ratings" | "upNext" | "notifications" | "notificationToggles" | "teams", never> & import("@reduxjs/toolkit/query").EndpointDefinitions, "api", "events" | "payouts" | "me" | "admin" | "coaches" | "agenda" | "bookings" | "payments" | "courts" | "chat" | "blocks" | "messages" | "cards" | "registrations" | "sessions" | "matches" | "ratings" | "upNext" | "notifications" | "notificationToggles" | "teams", import("@reduxjs/toolkit/query/react").ReactApiModules>;
 export { injectedRtkApi as api };
 export type CheckAccountDeletionApiResponse = DeletionCheck;
 export type CheckAccountDeletionApiArg = void;
@@ -24,6 +24,14 @@ export type DecideReviewItemApiArg = {
     queue: ReviewQueue;
     itemId: string;
     reviewDecision: ReviewDecision;
+};
+export type GetUpcomingAgendaApiResponse = 
+/** status 200 Successful Response */ UpcomingAgendaResponse;
+export type GetUpcomingAgendaApiArg = void;
+export type ListPastAgendaItemsApiResponse = PageAgendaItem;
+export type ListPastAgendaItemsApiArg = {
+    cursor?: string | null;
+    limit?: number;
 };
 export type AddEventCountsApiResponse = unknown;
 export type AddEventCountsApiArg = {
@@ -406,6 +414,18 @@ export type RemoveSavedCardApiResponse = unknown;
 export type RemoveSavedCardApiArg = {
     cardId: string;
 };
+export type GetPayoutOverviewApiResponse = 
+/** status 200 Successful Response */ PayoutOverviewResponse;
+export type GetPayoutOverviewApiArg = void;
+export type ListPayoutStatementsApiResponse = 
+/** status 200 Successful Response */ PageStatementResponse;
+export type ListPayoutStatementsApiArg = {
+    cursor?: string | null;
+    limit?: number;
+};
+export type StartPayoutOnboardingApiResponse = 
+/** status 200 Successful Response */ OnboardingResponse;
+export type StartPayoutOnboardingApiArg = void;
 export type GetLeaderboardApiResponse = LeaderboardPage;
 export type GetLeaderboardApiArg = {
     division: Division;
@@ -671,6 +691,35 @@ export type ReviewDecision = {
     isApproved: boolean;
     reason?: string;
 };
+export type PaymentKind = 'event' | 'court' | 'coaching';
+export type AgendaStatus = 'payment_due' | 'offered' | 'answer_due' | 'awaiting_teammate_payment' | 'awaiting_coach' | 'waitlisted' | 'confirmed' | 'live' | 'withdrawn' | 'finished';
+export type Surface = 'sand' | 'indoor' | 'grass';
+export type AgendaItem = {
+    kind: PaymentKind;
+    purchaseId: string;
+    status: AgendaStatus;
+    title: string;
+    venue: string;
+    detail?: string | null;
+    surface?: Surface | null;
+    sourceId: string;
+    startAt: string;
+    endAt?: string | null;
+    timeZone: string;
+    link: string;
+    paymentDueAt?: string | null;
+    inPersonDueCents?: number;
+    waitlistPosition?: number | null;
+    finalRank?: number | null;
+};
+export type UpcomingAgendaResponse = {
+    actionItems: AgendaItem[];
+    items: AgendaItem[];
+};
+export type PageAgendaItem = {
+    items: AgendaItem[];
+    nextCursor: string | null;
+};
 export type AnalyticsBatch = {
     counts: {
         [key: string]: number;
@@ -725,7 +774,6 @@ export type SlotAlertUpdate = {
     isEnabled: boolean;
 };
 export type BookingStatus = 'pending' | 'confirmed' | 'cancelled' | 'refunded';
-export type Surface = 'sand' | 'indoor' | 'grass';
 export type CourtSummary = {
     id: string;
     name: string;
@@ -890,7 +938,6 @@ export type PageUserSummary = {
     nextCursor: string | null;
 };
 export type PurchaseStatus = 'owed' | 'confirmed' | 'closed';
-export type PaymentKind = 'event' | 'court' | 'coaching';
 export type ReceiptStatus = 'paid' | 'refund_pending' | 'refunded';
 export type ReceiptResponse = {
     id: string;
@@ -1440,6 +1487,38 @@ export type SavedCardResponse = {
 export type SavedCardCreate = {
     paymentMethodId: string;
 };
+export type OnboardingStatus = 'unavailable' | 'not_started' | 'incomplete' | 'complete';
+export type StatementStatus = 'collecting' | 'awaiting_onboarding' | 'sending' | 'sent' | 'refunded';
+export type StatementResponse = {
+    id: string;
+    kind: PaymentKind;
+    status: StatementStatus;
+    title: string;
+    startAt: string;
+    timeZone: string;
+    paymentCount: number;
+    collectedCents: number;
+    refundedCents: number;
+    feeCents: number;
+    deductionCents: number;
+    netCents: number;
+    lateRefundCents: number;
+    sentAt: string | null;
+};
+export type PayoutOverviewResponse = {
+    onboardingStatus: OnboardingStatus;
+    sentCents: number;
+    unsentCents: number;
+    outstandingDeductionCents: number;
+    nextStatement: StatementResponse | null;
+};
+export type PageStatementResponse = {
+    items: StatementResponse[];
+    nextCursor: string | null;
+};
+export type OnboardingResponse = {
+    onboardingUrl: string;
+};
 export type LeaderboardRow = {
     rank: number;
     user: UserSummary;
@@ -1673,4 +1752,4 @@ export type RoleRequestCreate = {
     role: 'organizer' | 'coach';
     note?: string;
 };
-export declare const useCheckAccountDeletionQuery: any, useGetCurrentUserQuery: any, useDeleteAccountMutation: any, useGetContactQuery: any, useCountReviewItemsQuery: any, useListReviewItemsQuery: any, useDecideReviewItemMutation: any, useAddEventCountsMutation: any, useListEventCountsQuery: any, useSendSignInEmailMutation: any, useSignInWithCodeMutation: any, useSignInWithLinkMutation: any, useSignInWithProviderMutation: any, useSignOutMutation: any, useListCourtIdsFreeTodayQuery: any, useGetCourtAvailabilityQuery: any, useListCourtSlotsQuery: any, useUpdateSlotAlertMutation: any, useCreateBookingMutation: any, useGetBookingQuery: any, useCancelBookingMutation: any, useRefundBookingMutation: any, useUpdateCourtMutation: any, useGetCourtQuery: any, useListCourtBookingsQuery: any, useListCourtBlocksQuery: any, useCreateCourtBlockMutation: any, useDeleteCourtBlockMutation: any, useListThreadsQuery: any, useOpenThreadMutation: any, useGetUnreadMessageCountQuery: any, useGetThreadQuery: any, useListMessagesQuery: any, useBlockPeerMutation: any, useReportPeerMutation: any, useListBlockedUsersQuery: any, useUnblockUserMutation: any, useGetCheckoutQuery: any, usePayForPurchaseMutation: any, useListCourtsQuery: any, useCreateCourtMutation: any, useListRetiredCourtsQuery: any, useAddCourtPhotoMutation: any, useRemoveCourtPhotoMutation: any, useSuggestCourtCorrectionMutation: any, useListEventsQuery: any, useCreateEventMutation: any, useListCourtEventsQuery: any, useGetEventQuery: any, useDeleteDraftEventMutation: any, usePublishEventMutation: any, useFollowEventMutation: any, useUnfollowEventMutation: any, useListAnnouncementsQuery: any, useGetDrawQuery: any, usePublishDrawMutation: any, useSummarizeFormatQuery: any, usePreviewDrawQuery: any, useUpdatePoolsMutation: any, useGetPlayoffSeedingQuery: any, usePublishPlayoffMutation: any, useWithdrawEntryMutation: any, useReplaceEntryMutation: any, useGetMatchQuery: any, useAddPointsMutation: any, useSaveSetMutation: any, useDeleteLastSetMutation: any, useSubmitResultMutation: any, useUpdateMatchLineupMutation: any, useRecordPickupMatchMutation: any, useDeletePickupMatchMutation: any, useGetUpNextQuery: any, useGetTeamRecordQuery: any, useMoveMatchMutation: any, useDelayScheduleMutation: any, useUpdateCourtCountMutation: any, useSkipLeagueDateMutation: any, usePostponeLeagueDateMutation: any, useListNotificationsQuery: any, useCountUnreadNotificationsQuery: any, useMarkNotificationsReadMutation: any, useListNotificationTogglesQuery: any, useUpdateNotificationToggleMutation: any, useRegisterDeviceTokenMutation: any, useGetPaymentAvailabilityQuery: any, useListPaymentsQuery: any, useListSavedCardsQuery: any, useSaveCardMutation: any, useSetDefaultCardMutation: any, useRemoveSavedCardMutation: any, useGetLeaderboardQuery: any, useGetPlayerRatingsQuery: any, useListRatingHistoryQuery: any, useListRegistrationsQuery: any, useCreateRegistrationMutation: any, useGetRegistrationSummaryQuery: any, useAddGuestRegistrationsMutation: any, useCreateRegistrationExportMutation: any, useApproveRegistrationMutation: any, useRefundRegistrationMutation: any, useMoveRegistrationToWaitlistMutation: any, useReleaseRegistrationMutation: any, useUpdateAttendanceMutation: any, useListEntriesQuery: any, useGetViewerRegistrationQuery: any, useCancelRegistrationMutation: any, useUpdateRegistrationLineupMutation: any, useLeaveLineupMutation: any, useUpdateAutoChargeMutation: any, useListFreeAgentsQuery: any, useJoinFreeAgentsMutation: any, useLeaveFreeAgentsMutation: any, useInviteFreeAgentMutation: any, useListTeamsQuery: any, useCreateTeamMutation: any, useGetTeamPreviewQuery: any, useJoinTeamMutation: any, useGetTeamQuery: any, useRenameTeamMutation: any, useDisbandTeamMutation: any, useResetShareCodeMutation: any, useInviteTeamMemberMutation: any, useAcceptTeamInvitationMutation: any, useUpdateTeamMemberMutation: any, useRemoveTeamMemberMutation: any, useUpdateProfileMutation: any, useUpdateProfilePhotoMutation: any, useRemoveProfilePhotoMutation: any, useRequestRoleMutation: any, useSearchCitiesQuery: any;
+export declare const useCheckAccountDeletionQuery: any, useGetCurrentUserQuery: any, useDeleteAccountMutation: any, useGetContactQuery: any, useCountReviewItemsQuery: any, useListReviewItemsQuery: any, useDecideReviewItemMutation: any, useGetUpcomingAgendaQuery: any, useListPastAgendaItemsQuery: any, useAddEventCountsMutation: any, useListEventCountsQuery: any, useSendSignInEmailMutation: any, useSignInWithCodeMutation: any, useSignInWithLinkMutation: any, useSignInWithProviderMutation: any, useSignOutMutation: any, useListCourtIdsFreeTodayQuery: any, useGetCourtAvailabilityQuery: any, useListCourtSlotsQuery: any, useUpdateSlotAlertMutation: any, useCreateBookingMutation: any, useGetBookingQuery: any, useCancelBookingMutation: any, useRefundBookingMutation: any, useUpdateCourtMutation: any, useGetCourtQuery: any, useListCourtBookingsQuery: any, useListCourtBlocksQuery: any, useCreateCourtBlockMutation: any, useDeleteCourtBlockMutation: any, useListThreadsQuery: any, useOpenThreadMutation: any, useGetUnreadMessageCountQuery: any, useGetThreadQuery: any, useListMessagesQuery: any, useBlockPeerMutation: any, useReportPeerMutation: any, useListBlockedUsersQuery: any, useUnblockUserMutation: any, useGetCheckoutQuery: any, usePayForPurchaseMutation: any, useListCourtsQuery: any, useCreateCourtMutation: any, useListRetiredCourtsQuery: any, useAddCourtPhotoMutation: any, useRemoveCourtPhotoMutation: any, useSuggestCourtCorrectionMutation: any, useListEventsQuery: any, useCreateEventMutation: any, useListCourtEventsQuery: any, useGetEventQuery: any, useDeleteDraftEventMutation: any, usePublishEventMutation: any, useFollowEventMutation: any, useUnfollowEventMutation: any, useListAnnouncementsQuery: any, useGetDrawQuery: any, usePublishDrawMutation: any, useSummarizeFormatQuery: any, usePreviewDrawQuery: any, useUpdatePoolsMutation: any, useGetPlayoffSeedingQuery: any, usePublishPlayoffMutation: any, useWithdrawEntryMutation: any, useReplaceEntryMutation: any, useGetMatchQuery: any, useAddPointsMutation: any, useSaveSetMutation: any, useDeleteLastSetMutation: any, useSubmitResultMutation: any, useUpdateMatchLineupMutation: any, useRecordPickupMatchMutation: any, useDeletePickupMatchMutation: any, useGetUpNextQuery: any, useGetTeamRecordQuery: any, useMoveMatchMutation: any, useDelayScheduleMutation: any, useUpdateCourtCountMutation: any, useSkipLeagueDateMutation: any, usePostponeLeagueDateMutation: any, useListNotificationsQuery: any, useCountUnreadNotificationsQuery: any, useMarkNotificationsReadMutation: any, useListNotificationTogglesQuery: any, useUpdateNotificationToggleMutation: any, useRegisterDeviceTokenMutation: any, useGetPaymentAvailabilityQuery: any, useListPaymentsQuery: any, useListSavedCardsQuery: any, useSaveCardMutation: any, useSetDefaultCardMutation: any, useRemoveSavedCardMutation: any, useGetPayoutOverviewQuery: any, useListPayoutStatementsQuery: any, useStartPayoutOnboardingMutation: any, useGetLeaderboardQuery: any, useGetPlayerRatingsQuery: any, useListRatingHistoryQuery: any, useListRegistrationsQuery: any, useCreateRegistrationMutation: any, useGetRegistrationSummaryQuery: any, useAddGuestRegistrationsMutation: any, useCreateRegistrationExportMutation: any, useApproveRegistrationMutation: any, useRefundRegistrationMutation: any, useMoveRegistrationToWaitlistMutation: any, useReleaseRegistrationMutation: any, useUpdateAttendanceMutation: any, useListEntriesQuery: any, useGetViewerRegistrationQuery: any, useCancelRegistrationMutation: any, useUpdateRegistrationLineupMutation: any, useLeaveLineupMutation: any, useUpdateAutoChargeMutation: any, useListFreeAgentsQuery: any, useJoinFreeAgentsMutation: any, useLeaveFreeAgentsMutation: any, useInviteFreeAgentMutation: any, useListTeamsQuery: any, useCreateTeamMutation: any, useGetTeamPreviewQuery: any, useJoinTeamMutation: any, useGetTeamQuery: any, useRenameTeamMutation: any, useDisbandTeamMutation: any, useResetShareCodeMutation: any, useInviteTeamMemberMutation: any, useAcceptTeamInvitationMutation: any, useUpdateTeamMemberMutation: any, useRemoveTeamMemberMutation: any, useUpdateProfileMutation: any, useUpdateProfilePhotoMutation: any, useRemoveProfilePhotoMutation: any, useRequestRoleMutation: any, useSearchCitiesQuery: any;

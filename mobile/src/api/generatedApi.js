@@ -5,8 +5,8 @@ export const addTagTypes = [
     'me',
     'admin',
     'coaches',
-    'bookings',
     'agenda',
+    'bookings',
     'payments',
     'courts',
     'chat',
@@ -65,6 +65,20 @@ const injectedRtkApi = api
                 body: queryArg.reviewDecision,
             }),
             invalidatesTags: ['admin', 'coaches'],
+        }),
+        getUpcomingAgenda: build.query({
+            query: () => ({ url: `/api/agenda/upcoming` }),
+            providesTags: ['agenda'],
+        }),
+        listPastAgendaItems: build.query({
+            query: (queryArg) => ({
+                url: `/api/agenda/past`,
+                params: {
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ['agenda'],
         }),
         addEventCounts: build.mutation({
             query: (queryArg) => ({
@@ -692,6 +706,24 @@ const injectedRtkApi = api
             }),
             invalidatesTags: ['cards'],
         }),
+        getPayoutOverview: build.query({
+            query: () => ({ url: `/api/payouts/overview` }),
+            providesTags: ['payouts', 'payments'],
+        }),
+        listPayoutStatements: build.query({
+            query: (queryArg) => ({
+                url: `/api/payouts/statements`,
+                params: {
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ['payouts', 'payments'],
+        }),
+        startPayoutOnboarding: build.mutation({
+            query: () => ({ url: `/api/payouts/onboarding`, method: 'POST' }),
+            invalidatesTags: ['payouts'],
+        }),
         getLeaderboard: build.query({
             query: (queryArg) => ({
                 url: `/api/rankings/${encodeURIComponent(String(queryArg.division))}`,
@@ -1000,4 +1032,4 @@ const injectedRtkApi = api
     overrideExisting: false,
 });
 export { injectedRtkApi as api };
-export const { useCheckAccountDeletionQuery, useGetCurrentUserQuery, useDeleteAccountMutation, useGetContactQuery, useCountReviewItemsQuery, useListReviewItemsQuery, useDecideReviewItemMutation, useAddEventCountsMutation, useListEventCountsQuery, useSendSignInEmailMutation, useSignInWithCodeMutation, useSignInWithLinkMutation, useSignInWithProviderMutation, useSignOutMutation, useListCourtIdsFreeTodayQuery, useGetCourtAvailabilityQuery, useListCourtSlotsQuery, useUpdateSlotAlertMutation, useCreateBookingMutation, useGetBookingQuery, useCancelBookingMutation, useRefundBookingMutation, useUpdateCourtMutation, useGetCourtQuery, useListCourtBookingsQuery, useListCourtBlocksQuery, useCreateCourtBlockMutation, useDeleteCourtBlockMutation, useListThreadsQuery, useOpenThreadMutation, useGetUnreadMessageCountQuery, useGetThreadQuery, useListMessagesQuery, useBlockPeerMutation, useReportPeerMutation, useListBlockedUsersQuery, useUnblockUserMutation, useGetCheckoutQuery, usePayForPurchaseMutation, useListCourtsQuery, useCreateCourtMutation, useListRetiredCourtsQuery, useAddCourtPhotoMutation, useRemoveCourtPhotoMutation, useSuggestCourtCorrectionMutation, useListEventsQuery, useCreateEventMutation, useListCourtEventsQuery, useGetEventQuery, useDeleteDraftEventMutation, usePublishEventMutation, useFollowEventMutation, useUnfollowEventMutation, useListAnnouncementsQuery, useGetDrawQuery, usePublishDrawMutation, useSummarizeFormatQuery, usePreviewDrawQuery, useUpdatePoolsMutation, useGetPlayoffSeedingQuery, usePublishPlayoffMutation, useWithdrawEntryMutation, useReplaceEntryMutation, useGetMatchQuery, useAddPointsMutation, useSaveSetMutation, useDeleteLastSetMutation, useSubmitResultMutation, useUpdateMatchLineupMutation, useRecordPickupMatchMutation, useDeletePickupMatchMutation, useGetUpNextQuery, useGetTeamRecordQuery, useMoveMatchMutation, useDelayScheduleMutation, useUpdateCourtCountMutation, useSkipLeagueDateMutation, usePostponeLeagueDateMutation, useListNotificationsQuery, useCountUnreadNotificationsQuery, useMarkNotificationsReadMutation, useListNotificationTogglesQuery, useUpdateNotificationToggleMutation, useRegisterDeviceTokenMutation, useGetPaymentAvailabilityQuery, useListPaymentsQuery, useListSavedCardsQuery, useSaveCardMutation, useSetDefaultCardMutation, useRemoveSavedCardMutation, useGetLeaderboardQuery, useGetPlayerRatingsQuery, useListRatingHistoryQuery, useListRegistrationsQuery, useCreateRegistrationMutation, useGetRegistrationSummaryQuery, useAddGuestRegistrationsMutation, useCreateRegistrationExportMutation, useApproveRegistrationMutation, useRefundRegistrationMutation, useMoveRegistrationToWaitlistMutation, useReleaseRegistrationMutation, useUpdateAttendanceMutation, useListEntriesQuery, useGetViewerRegistrationQuery, useCancelRegistrationMutation, useUpdateRegistrationLineupMutation, useLeaveLineupMutation, useUpdateAutoChargeMutation, useListFreeAgentsQuery, useJoinFreeAgentsMutation, useLeaveFreeAgentsMutation, useInviteFreeAgentMutation, useListTeamsQuery, useCreateTeamMutation, useGetTeamPreviewQuery, useJoinTeamMutation, useGetTeamQuery, useRenameTeamMutation, useDisbandTeamMutation, useResetShareCodeMutation, useInviteTeamMemberMutation, useAcceptTeamInvitationMutation, useUpdateTeamMemberMutation, useRemoveTeamMemberMutation, useUpdateProfileMutation, useUpdateProfilePhotoMutation, useRemoveProfilePhotoMutation, useRequestRoleMutation, useSearchCitiesQuery, } = injectedRtkApi;
+export const { useCheckAccountDeletionQuery, useGetCurrentUserQuery, useDeleteAccountMutation, useGetContactQuery, useCountReviewItemsQuery, useListReviewItemsQuery, useDecideReviewItemMutation, useGetUpcomingAgendaQuery, useListPastAgendaItemsQuery, useAddEventCountsMutation, useListEventCountsQuery, useSendSignInEmailMutation, useSignInWithCodeMutation, useSignInWithLinkMutation, useSignInWithProviderMutation, useSignOutMutation, useListCourtIdsFreeTodayQuery, useGetCourtAvailabilityQuery, useListCourtSlotsQuery, useUpdateSlotAlertMutation, useCreateBookingMutation, useGetBookingQuery, useCancelBookingMutation, useRefundBookingMutation, useUpdateCourtMutation, useGetCourtQuery, useListCourtBookingsQuery, useListCourtBlocksQuery, useCreateCourtBlockMutation, useDeleteCourtBlockMutation, useListThreadsQuery, useOpenThreadMutation, useGetUnreadMessageCountQuery, useGetThreadQuery, useListMessagesQuery, useBlockPeerMutation, useReportPeerMutation, useListBlockedUsersQuery, useUnblockUserMutation, useGetCheckoutQuery, usePayForPurchaseMutation, useListCourtsQuery, useCreateCourtMutation, useListRetiredCourtsQuery, useAddCourtPhotoMutation, useRemoveCourtPhotoMutation, useSuggestCourtCorrectionMutation, useListEventsQuery, useCreateEventMutation, useListCourtEventsQuery, useGetEventQuery, useDeleteDraftEventMutation, usePublishEventMutation, useFollowEventMutation, useUnfollowEventMutation, useListAnnouncementsQuery, useGetDrawQuery, usePublishDrawMutation, useSummarizeFormatQuery, usePreviewDrawQuery, useUpdatePoolsMutation, useGetPlayoffSeedingQuery, usePublishPlayoffMutation, useWithdrawEntryMutation, useReplaceEntryMutation, useGetMatchQuery, useAddPointsMutation, useSaveSetMutation, useDeleteLastSetMutation, useSubmitResultMutation, useUpdateMatchLineupMutation, useRecordPickupMatchMutation, useDeletePickupMatchMutation, useGetUpNextQuery, useGetTeamRecordQuery, useMoveMatchMutation, useDelayScheduleMutation, useUpdateCourtCountMutation, useSkipLeagueDateMutation, usePostponeLeagueDateMutation, useListNotificationsQuery, useCountUnreadNotificationsQuery, useMarkNotificationsReadMutation, useListNotificationTogglesQuery, useUpdateNotificationToggleMutation, useRegisterDeviceTokenMutation, useGetPaymentAvailabilityQuery, useListPaymentsQuery, useListSavedCardsQuery, useSaveCardMutation, useSetDefaultCardMutation, useRemoveSavedCardMutation, useGetPayoutOverviewQuery, useListPayoutStatementsQuery, useStartPayoutOnboardingMutation, useGetLeaderboardQuery, useGetPlayerRatingsQuery, useListRatingHistoryQuery, useListRegistrationsQuery, useCreateRegistrationMutation, useGetRegistrationSummaryQuery, useAddGuestRegistrationsMutation, useCreateRegistrationExportMutation, useApproveRegistrationMutation, useRefundRegistrationMutation, useMoveRegistrationToWaitlistMutation, useReleaseRegistrationMutation, useUpdateAttendanceMutation, useListEntriesQuery, useGetViewerRegistrationQuery, useCancelRegistrationMutation, useUpdateRegistrationLineupMutation, useLeaveLineupMutation, useUpdateAutoChargeMutation, useListFreeAgentsQuery, useJoinFreeAgentsMutation, useLeaveFreeAgentsMutation, useInviteFreeAgentMutation, useListTeamsQuery, useCreateTeamMutation, useGetTeamPreviewQuery, useJoinTeamMutation, useGetTeamQuery, useRenameTeamMutation, useDisbandTeamMutation, useResetShareCodeMutation, useInviteTeamMemberMutation, useAcceptTeamInvitationMutation, useUpdateTeamMemberMutation, useRemoveTeamMemberMutation, useUpdateProfileMutation, useUpdateProfilePhotoMutation, useRemoveProfilePhotoMutation, useRequestRoleMutation, useSearchCitiesQuery, } = injectedRtkApi;

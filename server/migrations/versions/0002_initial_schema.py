@@ -50,6 +50,7 @@ def upgrade() -> None:
         "removed_cards",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("payment_method_id", sa.Text(), nullable=False),
+        sa.Column("process_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_removed_cards")),
     )
     op.create_table(
@@ -447,10 +448,18 @@ def upgrade() -> None:
         sa.Column("source_id", sa.Uuid(), nullable=True),
         sa.Column("released_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("refunded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("paid_out_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("process_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["payee_id"], ["users.id"], name=op.f("fk_payments_payee_id")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_payments_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+    )
+    op.create_index(
+        "ix_payments_awaiting_payout",
+        "payments",
+        ["payee_id"],
+        unique=False,
+        postgresql_where=sa.text("payee_id IS NOT NULL AND released_at IS NULL AND paid_out_at IS NULL"),
     )
     op.create_index(
         op.f("ix_payments_payee_id_source_id"), "payments", ["payee_id", "source_id"], unique=False
@@ -472,6 +481,44 @@ def upgrade() -> None:
     op.create_index(op.f("ix_payments_source_id"), "payments", ["source_id"], unique=False)
     op.create_index(
         op.f("ix_payments_user_id_paid_at_id"), "payments", ["user_id", "paid_at", "id"], unique=False
+    )
+    op.create_table(
+        "payout_accounts",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("processor_ref", sa.Text(), nullable=False),
+        sa.Column("is_onboarded", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_payout_accounts_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_payout_accounts")),
+    )
+    op.create_table(
+        "payouts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("payee_id", sa.Uuid(), nullable=False),
+        sa.Column("payee_ref", sa.Text(), nullable=False),
+        sa.Column("source_id", sa.Uuid(), nullable=False),
+        sa.Column("fee_cents", sa.BigInteger(), nullable=False),
+        sa.Column("deduction_cents", sa.BigInteger(), nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "sent", name="payoutstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("processor_ref", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("process_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["payee_id"], ["users.id"], name=op.f("fk_payouts_payee_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payouts")),
+        sa.UniqueConstraint("source_id", name=op.f("uq_payouts_source_id")),
+    )
+    op.create_index(op.f("ix_payouts_payee_id"), "payouts", ["payee_id"], unique=False)
+    op.create_index(
+        op.f("ix_payouts_process_at"),
+        "payouts",
+        ["process_at"],
+        unique=False,
+        postgresql_where=sa.text("process_at IS NOT NULL"),
     )
     op.create_table(
         "provider_identities",
@@ -1040,6 +1087,14 @@ def downgrade() -> None:
     op.drop_table("rating_history")
     op.drop_index(op.f("ix_provider_identities_user_id"), table_name="provider_identities")
     op.drop_table("provider_identities")
+    op.drop_index(
+        op.f("ix_payouts_process_at"),
+        table_name="payouts",
+        postgresql_where=sa.text("process_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_payouts_payee_id"), table_name="payouts")
+    op.drop_table("payouts")
+    op.drop_table("payout_accounts")
     op.drop_index(op.f("ix_payments_user_id_paid_at_id"), table_name="payments")
     op.drop_index(op.f("ix_payments_source_id"), table_name="payments")
     op.drop_index(
@@ -1053,6 +1108,11 @@ def downgrade() -> None:
         postgresql_where=sa.text("process_at IS NOT NULL"),
     )
     op.drop_index(op.f("ix_payments_payee_id_source_id"), table_name="payments")
+    op.drop_index(
+        "ix_payments_awaiting_payout",
+        table_name="payments",
+        postgresql_where=sa.text("payee_id IS NOT NULL AND released_at IS NULL AND paid_out_at IS NULL"),
+    )
     op.drop_table("payments")
     op.drop_index(op.f("ix_notifications_user_id_id"), table_name="notifications")
     op.drop_index(
