@@ -44,7 +44,8 @@ PageRequestDep = Annotated[PageRequest, Depends(parse_page_request)]
 
 @cache
 def get_cursor_adapter(value_types: tuple[type, ...]) -> TypeAdapter[tuple[Any, ...]]:
-    return TypeAdapter(GenericAlias(tuple, value_types))
+    tuple_type: Any = GenericAlias(tuple, value_types)
+    return TypeAdapter(tuple_type)
 
 
 def encode_cursor(values: Sequence[Any]) -> str:
