@@ -1,1 +1,7 @@
-export default {};
+import { scoringModeSlice } from './scoringModeSlice';
+import { tapQueueSlice } from './tapQueueSlice';
+
+export default {
+  reducers: { scoringMode: scoringModeSlice.reducer, tapQueues: tapQueueSlice.reducer },
+  persistedReducers: ['scoringMode'],
+};
