@@ -105,9 +105,7 @@ export function isSideSwitchDue(match, surface) {
 
 /** Formats sets as "21–18, 9–7", with the points of `firstSide` first. */
 export function formatSets(sets, firstSide = 'a') {
-  return sets
-    .map(({ a, b }) => (firstSide === 'a' ? `${a}–${b}` : `${b}–${a}`))
-    .join(', ');
+  return sets.map(({ a, b }) => (firstSide === 'a' ? `${a}–${b}` : `${b}–${a}`)).join(', ');
 }
 
 /** Formats the score as "Block Party 21–18, 9–7 Net Gains". */

@@ -12,7 +12,13 @@ export const tapQueueSlice = createSlice({
   initialState: {},
   reducers: {
     tapQueued(queues, { payload: { match, tap } }) {
-      queues[match.id] ??= { baseMatch: match, taps: [], batch: null, isSending: false, error: null };
+      queues[match.id] ??= {
+        baseMatch: match,
+        taps: [],
+        batch: null,
+        isSending: false,
+        error: null,
+      };
       queues[match.id].taps.push(tap);
     },
     batchStarted(queues, { payload: { matchId, batch } }) {

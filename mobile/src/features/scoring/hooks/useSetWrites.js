@@ -36,7 +36,8 @@ export function useSetWrites(match) {
   /** Resolves to false when the typed score should stay in its fields. */
   function saveSet(setIndex, score, editedVersion) {
     return writeAtVersion(
-      (version) => saveSetMutation({ matchId: match.id, setIndex, setWrite: { version, ...score } }),
+      (version) =>
+        saveSetMutation({ matchId: match.id, setIndex, setWrite: { version, ...score } }),
       editedVersion,
     );
   }

@@ -34,7 +34,10 @@ export function ScoringScreen({ navigation, route }) {
           <EmptyState
             icon="scoreboard-outline"
             {...explainLockedMatch(match)}
-            action={{ label: 'View match', onPress: () => navigation.popTo('MatchDetail', { matchId }) }}
+            action={{
+              label: 'View match',
+              onPress: () => navigation.popTo('MatchDetail', { matchId }),
+            }}
           />
         )}
       </QueryState>
