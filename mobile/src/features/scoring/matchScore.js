@@ -1,38 +1,36 @@
 // Derives what the scoreboard shows from a match's `sets`, `rallies` and `scoring`.
+import { countSetsWon, getSide, SIDES } from '../matches/matchState';
 import { getSetTarget, isDecidingSet, isSetComplete } from './setScore';
-
-export const SIDES = ['a', 'b'];
 
 const EMPTY_SET = { a: 0, b: 0 };
 const INDOOR_DECIDING_SET_SWITCH_POINTS = 8;
 
 export function getSideName(match, side) {
-  return (side === 'a' ? match.sideA : match.sideB).name;
+  return getSide(match, side).name;
 }
 
 function getCompletedSets({ sets, scoring }) {
   return sets.filter((score, setIndex) => isSetComplete(scoring, setIndex, score));
 }
 
-function getSetWinner(score) {
-  return score.a > score.b ? 'a' : 'b';
-}
-
-function countSetsWon(match, side) {
-  return getCompletedSets(match).filter((score) => getSetWinner(score) === side).length;
+function countCompletedSetsWon(match, side) {
+  return countSetsWon(getCompletedSets(match), side);
 }
 
 export function isMatchDecided(match) {
   const { setCount, playsAllSets } = match.scoring;
   return playsAllSets
     ? getCompletedSets(match).length === setCount
-    : SIDES.some((side) => countSetsWon(match, side) > setCount / 2);
+    : SIDES.some((side) => countCompletedSetsWon(match, side) > setCount / 2);
 }
 
 /** Returns the side with more sets, or null when they are level. */
 function getLeadingSide(match) {
-  const setsWon = { a: countSetsWon(match, 'a'), b: countSetsWon(match, 'b') };
-  return setsWon.a === setsWon.b ? null : getSetWinner(setsWon);
+  const lead = countCompletedSetsWon(match, 'a') - countCompletedSetsWon(match, 'b');
+  if (lead === 0) {
+    return null;
+  }
+  return lead > 0 ? 'a' : 'b';
 }
 
 /** Returns the set in progress, or the last set of a decided match. */
@@ -79,7 +77,7 @@ export function getPointAtStake(match, side) {
   if (isMatchDecided(nextMatch) && getLeadingSide(nextMatch) === side) {
     return 'match';
   }
-  return countSetsWon(nextMatch, side) > countSetsWon(match, side) ? 'set' : null;
+  return countCompletedSetsWon(nextMatch, side) > countCompletedSetsWon(match, side) ? 'set' : null;
 }
 
 /** Outdoors: every 7 points, or 5 in a set to 15. Indoors: between sets, and at 8 in the decider. */

@@ -63,13 +63,13 @@ export const sendQueuedTaps = (matchId) => async (dispatch, getState) => {
     tapCount: Math.min(queue.taps.length, MAX_BATCH_SIZE),
   };
   dispatch(batchStarted({ matchId, batch }));
-  const pointBatch = {
+  const addPointsRequest = {
     version: queue.baseMatch.version,
     writeId: batch.writeId,
     taps: queue.taps.slice(0, batch.tapCount),
   };
   const { data: match, error } = await dispatch(
-    api.endpoints.addPoints.initiate({ matchId, pointBatch }, { track: false }),
+    api.endpoints.addPoints.initiate({ matchId, addPointsRequest }, { track: false }),
   );
   if (!selectTapQueue(getState(), matchId)) {
     // The user signed out while the request was in flight.

@@ -1,21 +1,20 @@
 import { BottomSheet, ListGroup, ListRow, useConfirm } from '../../../components';
-import { getSideName, isMatchDecided, SIDES } from '../matchScore';
-
-const OPPONENTS = { a: 'b', b: 'a' };
+import { getOpposingSide, SIDES } from '../../matches/matchState';
+import { getSideName, isMatchDecided } from '../matchScore';
 
 function listOutcomeOptions(match) {
-  const getWinnerName = (side) => getSideName(match, OPPONENTS[side]);
+  const getWinnerName = (side) => getSideName(match, getOpposingSide(side));
   const forfeits = SIDES.map((side) => ({
     icon: 'flag-outline',
     title: `${getSideName(match, side)} forfeits`,
     subtitle: `${getWinnerName(side)} wins. Ratings don’t change.`,
-    result: { outcome: 'forfeit', winnerSide: OPPONENTS[side] },
+    result: { outcome: 'forfeit', winnerSide: getOpposingSide(side) },
   }));
   const retirements = SIDES.map((side) => ({
     icon: 'bandage',
     title: `${getSideName(match, side)} retires`,
     subtitle: `${getWinnerName(side)} gets the remaining points.`,
-    result: { outcome: 'retired', winnerSide: OPPONENTS[side], sets: match.sets },
+    result: { outcome: 'retired', winnerSide: getOpposingSide(side), sets: match.sets },
   }));
   const doubleForfeit = {
     icon: 'account-multiple-remove-outline',

@@ -2,7 +2,8 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { Badge, Button, Card, Notice, Row, Text } from '../../../components';
-import { getSideName, SIDES } from '../matchScore';
+import { SIDES } from '../../matches/matchState';
+import { getSideName } from '../matchScore';
 import { createSetScoreSchema, getSetTarget, isSetComplete } from '../setScore';
 import { PointsField } from './PointsField';
 

@@ -37,7 +37,7 @@ export function useSetWrites(match) {
   function saveSet(setIndex, score, editedVersion) {
     return writeAtVersion(
       (version) =>
-        saveSetMutation({ matchId: match.id, setIndex, setWrite: { version, ...score } }),
+        saveSetMutation({ matchId: match.id, setIndex, saveSetRequest: { version, ...score } }),
       editedVersion,
     );
   }

@@ -32,8 +32,8 @@ export function useSubmitResult(match, allowLeave) {
   }
 
   async function submitResult(result) {
-    const resultWrite = { version: match.version, ...result };
-    const { data, error } = await submitResultMutation({ matchId: match.id, resultWrite });
+    const submitResultRequest = { version: match.version, ...result };
+    const { data, error } = await submitResultMutation({ matchId: match.id, submitResultRequest });
     if (!error) {
       dispatch(storeMatch(data));
       haptics.playSuccess();
@@ -42,10 +42,10 @@ export function useSubmitResult(match, allowLeave) {
       navigation.goBack();
     } else if (error.code === 'reset_confirmation_required') {
       if (await confirmReset(error.details.matches)) {
-        await submitResult({ ...resultWrite, confirmsReset: true });
+        await submitResult({ ...submitResultRequest, confirmsReset: true });
       }
     } else if (error.code === 'playoff_seeding_changed') {
-      setResultAwaitingPlayoffAction(resultWrite);
+      setResultAwaitingPlayoffAction(submitResultRequest);
     } else {
       if (error.details?.match) {
         dispatch(storeMatch(error.details.match));

@@ -1,50 +1,36 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { apiError, networkError } from '../../../../tests/fakeApi';
 import { renderScreen } from '../../../../tests/renderScreen';
+import { buildMatch, buildMatchDetail } from '../../matches/testFactories';
 import { applyTap } from '../matchScore';
 import { retryStalledQueues } from '../tapQueueSlice';
 import { ScoringScreen } from './ScoringScreen';
 
-const POINTS_ROUTE = 'POST /api/matches/m1/points';
-const SET_ROUTE = 'PUT /api/matches/m1/sets/0';
-const RESULT_ROUTE = 'PUT /api/matches/m1/result';
+const POINTS_ROUTE = 'POST /api/matches/match-1/points';
+const SET_ROUTE = 'PUT /api/matches/match-1/sets/0';
+const RESULT_ROUTE = 'PUT /api/matches/match-1/result';
 const STRAIGHT_SETS = [
   { a: 21, b: 18 },
   { a: 21, b: 16 },
 ];
 
-function buildMatch(overrides) {
-  return {
-    id: 'm1',
-    eventId: 'e1',
-    version: 1,
-    name: 'Final',
-    status: 'scheduled',
-    courtNumber: 1,
-    sideA: { registrationId: 'r1', name: 'Block Party' },
-    sideB: { registrationId: 'r2', name: 'Net Gains' },
-    sets: [],
-    rallies: '',
-    scoring: { setCount: 3, playsAllSets: false, targetPoints: 21, pointCap: null },
-    ...overrides,
-  };
-}
-
 async function renderScoring({ match, responses, mode = 'points', offline } = {}) {
-  const detail = { match: buildMatch(match), surface: 'sand', canScore: true, canCorrect: true };
+  const detail = buildMatchDetail({ match: buildMatch(match), canScore: true, canCorrect: true });
   const result = await renderScreen(ScoringScreen, {
-    params: { matchId: 'm1' },
-    responses: { 'GET /api/matches/m1': detail, ...responses },
+    params: { matchId: 'match-1' },
+    responses: { 'GET /api/matches/match-1': detail, ...responses },
     state: { scoringMode: { mode } },
     offline,
   });
-  await screen.findByText('Court 1 · Final');
+  await screen.findByText('Court 3 · Final');
   return result;
 }
 
 async function pressButton(name) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }
 
 async function saveFirstSet(pointsA, pointsB) {
