@@ -1,3 +1,7 @@
+import { RegistrationsScreen } from './screens/RegistrationsScreen';
+
 export default {
-  screens: [],
+  screens: [
+    { name: 'Registrations', component: RegistrationsScreen, path: 'events/:eventId/registrations' },
+  ],
 };

@@ -1,1 +1,3 @@
-export default {};
+export default {
+  offlineEndpoints: { getViewerRegistration: 20, listEntries: 10 },
+};

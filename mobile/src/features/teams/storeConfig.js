@@ -1,1 +1,3 @@
-export default {};
+export default {
+  offlineEndpoints: { listTeams: 1, getTeam: 10 },
+};
