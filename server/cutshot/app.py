@@ -50,6 +50,7 @@ from cutshot.payouts.router import router as payouts_router
 from cutshot.ratings.router import router as ratings_router
 from cutshot.registrations import jobs as registrations_jobs
 from cutshot.registrations.router import router as registrations_router
+from cutshot.teams import pages as team_pages
 from cutshot.teams.router import router as teams_router
 from cutshot.users.router import router as users_router
 
@@ -84,6 +85,7 @@ PAGE_ROUTERS = [
     auth_pages.router,
     event_pages.router,
     notification_pages.router,
+    team_pages.router,
 ]
 JOBS = [
     *auth_jobs.JOBS,

@@ -19,6 +19,7 @@ from cutshot.registrations.schemas import (
     RegistrationFilter,
     RegistrationResponse,
     RegistrationSummary,
+    TeamEventResponse,
 )
 
 IS_CONFIRMED = Registration.status == RegistrationStatus.CONFIRMED
@@ -48,6 +49,27 @@ async def list_entries(context: Context, event: Event, page: PageRequest) -> Pag
     )
     rows, next_cursor = await fetch_page(context.session, statement, sort_keys, page)
     return Page(items=await responses.build_entries(context, event, rows), next_cursor=next_cursor)
+
+
+async def list_team_events(context: Context, team_id: UUID, page: PageRequest) -> Page[TeamEventResponse]:
+    statement = (
+        select(
+            Registration.event_id,
+            Registration.status,
+            Registration.final_rank,
+            Registration.withdrawn_at.is_not(None).label("is_withdrawn"),
+            Event.name.label("event_name"),
+            Event.status.label("event_status"),
+            Event.surface,
+            Event.start_at,
+            Event.time_zone,
+        )
+        .join(Event)
+        .where(Registration.team_id == team_id, Registration.status.in_(ACTIVE_STATUSES))
+    )
+    sort_keys = (Event.start_at, Event.id)
+    rows, next_cursor = await fetch_page(context.session, statement, sort_keys, page, descending=True)
+    return Page(items=[TeamEventResponse.model_validate(row) for row in rows], next_cursor=next_cursor)
 
 
 async def find_matching_ids(context: Context, event: Event, search: str) -> list[UUID]:

@@ -8,6 +8,7 @@ from cutshot.context import ContextDep
 from cutshot.core.pagination import Page, PageRequestDep
 from cutshot.events.models import Event
 from cutshot.events.service import get_event_or_raise, require_organizer
+from cutshot.matches.entry_changes import apply_withdrawals
 from cutshot.registrations import export, listing, organizer_actions, schemas
 from cutshot.registrations.guest_lists import parse_guest_names
 from cutshot.registrations.organizer_actions import lock_organized_registration
@@ -79,10 +80,13 @@ async def approve_registration(
     )
 
 
-@router.post("/registrations/{registration_id}/refund", status_code=204, tags=["events", "payouts"])
+@router.post(
+    "/registrations/{registration_id}/refund", status_code=204, tags=["events", "payouts", "matches"]
+)
 async def refund_registration(context: ContextDep, user: CurrentUser, registration_id: UUID) -> None:
     event, registration = await lock_organized_registration(context, registration_id, user)
     await organizer_actions.refund_registration(context, event, registration)
+    await apply_withdrawals(context, event.id)
 
 
 @router.post("/registrations/{registration_id}/waitlisting", status_code=204, tags=["events", "payouts"])

@@ -8,6 +8,7 @@ from cutshot.auth.dependencies import CurrentUser
 from cutshot.context import ContextDep
 from cutshot.core.pagination import Page, PageRequestDep
 from cutshot.events.service import get_event_or_raise
+from cutshot.matches.entry_changes import apply_withdrawals
 from cutshot.registrations import cancellation, free_agents, lineups, listing, schemas, service, viewer
 from cutshot.registrations.organizer_router import router as organizer_router
 from cutshot.registrations.responses import build_registration_response
@@ -22,6 +23,13 @@ async def list_entries(
     context: ContextDep, user: CurrentUser, event_id: UUID, page: PageRequestDep
 ) -> Page[schemas.EntryResponse]:
     return await listing.list_entries(context, await get_event_or_raise(context, event_id, user), page)
+
+
+@router.get("/teams/{team_id}/events")
+async def list_team_events(
+    context: ContextDep, user: CurrentUser, team_id: UUID, page: PageRequestDep
+) -> Page[schemas.TeamEventResponse]:
+    return await listing.list_team_events(context, team_id, page)
 
 
 @router.get("/events/{event_id}/viewer-registration", tags=["teams", "events"])
@@ -48,6 +56,7 @@ async def cancel_registration(
 ) -> schemas.RegistrationResponse:
     event, registration = await lock_registration(context, registration_id)
     await cancellation.cancel_registration(context, event, registration, user, body.expected_refund_cents)
+    await apply_withdrawals(context, event.id)
     return await build_registration_response(context, registration)
 
 

@@ -5,8 +5,9 @@ from uuid import UUID
 
 from pydantic import Field, model_validator
 
-from cutshot.core.enums import PaymentMode
+from cutshot.core.enums import PaymentMode, Surface
 from cutshot.core.schemas import ApiModel, Name
+from cutshot.events.models import EventStatus
 from cutshot.registrations.models import RegistrationStatus
 from cutshot.teams.schemas import MAX_MEMBER_COUNT
 from cutshot.users.schemas import UserSummary
@@ -126,6 +127,18 @@ class RegistrationResponse(EntryResponse):
     created_at: datetime
 
 
+class TeamEventResponse(ApiModel):
+    event_id: UUID
+    event_name: str
+    event_status: EventStatus
+    surface: Surface
+    start_at: datetime
+    time_zone: str
+    status: RegistrationStatus
+    is_withdrawn: bool
+    final_rank: int | None
+
+
 class RosterOption(ApiModel):
     user: UserSummary
     # True if the player is in another active registration of the event.
@@ -145,9 +158,7 @@ class LineupSize(ApiModel):
 
 class ViewerRegistrationResponse(ApiModel):
     is_open: bool
-    is_finished: bool
     has_started: bool
-    is_organizer: bool
     registers_teams: bool
     lineup_size: LineupSize
     # Zero if a new registration would be waitlisted.

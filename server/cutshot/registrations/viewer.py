@@ -3,7 +3,7 @@
 from sqlalchemy import or_, select
 
 from cutshot.context import Context
-from cutshot.events.models import Event, EventStatus
+from cutshot.events.models import Event
 from cutshot.payments.service import get_refund_deadline
 from cutshot.registrations import policies
 from cutshot.registrations.free_agents import is_free_agent
@@ -61,9 +61,7 @@ async def get_viewer_registration(context: Context, event: Event, user: User) ->
             refund_cents = registration.paid_cents
     return ViewerRegistrationResponse(
         is_open=policies.is_registration_open(event, context.now),
-        is_finished=event.status in (EventStatus.COMPLETED, EventStatus.CANCELLED),
         has_started=context.now >= event.start_at,
-        is_organizer=event.organizer_id == user.id,
         registers_teams=event.registers_teams,
         lineup_size=policies.get_lineup_size(event),
         remaining_capacity=await get_remaining_capacity(context, event),

@@ -6,8 +6,9 @@ from sqlalchemy.orm import aliased
 
 from cutshot.context import Context
 from cutshot.core.pagination import Page, PageRequest, fetch_page
+from cutshot.ratings.models import Rating
 from cutshot.teams.models import MemberStatus, Team, TeamMember
-from cutshot.teams.schemas import MemberResponse, TeamResponse, TeamSummary
+from cutshot.teams.schemas import MemberRating, MemberResponse, TeamResponse, TeamSummary
 from cutshot.users.models import User
 from cutshot.users.schemas import UserSummary
 
@@ -54,13 +55,29 @@ async def list_roster_rows(context: Context, team_ids: list[UUID]) -> list[Row[T
     return list(await context.session.execute(statement))
 
 
+async def get_main_ratings(context: Context, team: Team) -> dict[UUID, MemberRating]:
+    statement = (
+        select(Rating)
+        .join(TeamMember, TeamMember.user_id == Rating.user_id)
+        .where(TeamMember.team_id == team.id, Rating.match_count > 0)
+        .order_by(Rating.user_id, Rating.match_count.desc(), Rating.updated_at.desc())
+        .distinct(Rating.user_id)
+    )
+    ratings = await context.session.scalars(statement)
+    return {rating.user_id: MemberRating.model_validate(rating) for rating in ratings}
+
+
 async def build_team_response(context: Context, team: Team, viewer: User) -> TeamResponse:
     """Only confirmed members see the share code and the open invitations."""
     summary = await get_team_summary(context, team, viewer)
     is_member = summary.viewer_status == MemberStatus.CONFIRMED
+    ratings = await get_main_ratings(context, team)
     members = [
         MemberResponse(
-            user=UserSummary.model_validate(user), status=member.status, is_captain=member.is_captain
+            user=UserSummary.model_validate(user),
+            rating=ratings.get(user.id),
+            status=member.status,
+            is_captain=member.is_captain,
         )
         for member, user in await list_roster_rows(context, [team.id])
         if is_member or member.is_confirmed
@@ -68,6 +85,7 @@ async def build_team_response(context: Context, team: Team, viewer: User) -> Tea
     return TeamResponse(
         **dict(summary),
         share_code=team.share_code if is_member else None,
+        created_at=team.created_at,
         is_disbanded=team.disbanded_at is not None,
         members=members,
     )

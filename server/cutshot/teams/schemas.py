@@ -1,8 +1,10 @@
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
 
+from cutshot.core.enums import Division
 from cutshot.core.schemas import ApiModel, Name
 from cutshot.teams.models import MemberStatus
 from cutshot.users.schemas import UserSummary
@@ -28,8 +30,15 @@ class MemberUpdate(ApiModel):
     is_captain: bool
 
 
+class MemberRating(ApiModel):
+    division: Division
+    value: int
+
+
 class MemberResponse(ApiModel):
     user: UserSummary
+    # The rating in the division where the member has played the most matches.
+    rating: MemberRating | None
     status: MemberStatus
     is_captain: bool
 
@@ -45,5 +54,6 @@ class TeamSummary(ApiModel):
 class TeamResponse(TeamSummary):
     # Null unless the viewer is a confirmed member.
     share_code: str | None
+    created_at: datetime
     is_disbanded: bool
     members: list[MemberResponse]
