@@ -1,7 +1,1 @@
-import { RegistrationsScreen } from './screens/RegistrationsScreen';
-
-export default {
-  screens: [
-    { name: 'Registrations', component: RegistrationsScreen, path: 'events/:eventId/registrations' },
-  ],
-};
+export default {};

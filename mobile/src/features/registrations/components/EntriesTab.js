@@ -50,7 +50,9 @@ export function EntriesTab({ event }) {
   if (!hasFreeAgents) {
     return <EntryList event={event} />;
   }
-  const header = <SegmentedControl options={LIST_OPTIONS} value={listName} onChange={setListName} />;
+  const header = (
+    <SegmentedControl options={LIST_OPTIONS} value={listName} onChange={setListName} />
+  );
   const List = listName === 'entries' ? EntryList : FreeAgentList;
   return <List event={event} header={header} />;
 }

@@ -34,7 +34,11 @@ export function InviteFreeAgentSheet({ eventId, viewer, invitee, visible, onClos
       onClose={onClose}
       title={`Invite ${invitee.displayName}`}
       footer={
-        <Button label="Send invitation" disabled={isNewTeam && !teamName.trim()} onPress={handleSubmit} />
+        <Button
+          label="Send invitation"
+          disabled={isNewTeam && !teamName.trim()}
+          onPress={handleSubmit}
+        />
       }
     >
       <ListGroup>

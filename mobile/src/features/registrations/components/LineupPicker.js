@@ -24,7 +24,11 @@ function PlayerCheckbox({ member, isSelected, onToggle }) {
       <Row gap="md" padding="md">
         <Avatar name={user.displayName} photoUrl={user.photoUrl} size={32} />
         <Stack gap={null} flex>
-          <Text variant="bodyStrong" color={isRegistered ? 'textSecondary' : 'text'} numberOfLines={1}>
+          <Text
+            variant="bodyStrong"
+            color={isRegistered ? 'textSecondary' : 'text'}
+            numberOfLines={1}
+          >
             {user.displayName}
           </Text>
           {isRegistered ? (

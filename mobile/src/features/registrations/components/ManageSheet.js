@@ -44,7 +44,9 @@ export function ManageSheet({ event, viewer, visible, onClose }) {
   const { registration } = viewer;
   const captainedTeam = viewer.captainedTeams.find(({ id }) => id === registration.teamId);
   const canAutoCharge =
-    registration.status === 'waitlisted' && registration.userId === userId && isPaidInApp(registration);
+    registration.status === 'waitlisted' &&
+    registration.userId === userId &&
+    isPaidInApp(registration);
 
   function openScreen(screenName, params) {
     onClose();
@@ -76,7 +78,10 @@ export function ManageSheet({ event, viewer, visible, onClose }) {
           feeCents={registration.feeCents}
           value={registration.allowsAutoCharge}
           onChange={(allowsAutoCharge) =>
-            updateAutoCharge({ registrationId: registration.id, autoChargeUpdate: { allowsAutoCharge } })
+            updateAutoCharge({
+              registrationId: registration.id,
+              autoChargeUpdate: { allowsAutoCharge },
+            })
           }
           onAddCard={() => openScreen('SavedCards')}
         />

@@ -25,7 +25,10 @@ function describeRegistration(registration) {
   if (registration.status === 'waitlisted') {
     return registration.isPromotionPaused
       ? { caption: 'Moved by the organizer', price: 'Waitlisted' }
-      : { caption: 'On the waitlist', price: `${formatOrdinal(registration.waitlistPosition)} in line` };
+      : {
+          caption: 'On the waitlist',
+          price: `${formatOrdinal(registration.waitlistPosition)} in line`,
+        };
   }
   if (registration.isShort) {
     return { caption: 'Lineup is short', captionColor: 'warning', price: "You're in" };

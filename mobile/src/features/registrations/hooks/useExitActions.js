@@ -29,7 +29,10 @@ function describeConsequence(registration) {
 /** Returns the `{label, icon, run}` actions by which the viewer can get out of their registration. */
 export function useExitActions(event, viewer) {
   const userId = useCurrentUser().id;
-  const cancelRegistration = useConfirmedMutation(useCancelRegistrationMutation, 'Entry cancelled.');
+  const cancelRegistration = useConfirmedMutation(
+    useCancelRegistrationMutation,
+    'Entry cancelled.',
+  );
   const withdrawEntry = useConfirmedMutation(useWithdrawEntryMutation, 'Entry withdrawn.');
   const leaveLineup = useConfirmedMutation(useLeaveLineupMutation, "You're out of the lineup.");
   const { registration } = viewer;

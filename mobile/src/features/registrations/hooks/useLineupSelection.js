@@ -13,7 +13,8 @@ export function useLineupSelection(team, size, initialIds) {
     .filter((member) => !member.isRegistered)
     .map((member) => member.user.id)
     .sort((first, second) => Number(second === userId) - Number(first === userId));
-  const candidateIds = editedIdsByTeam[team?.id] ?? initialIds ?? availableIds.slice(0, size.maximum);
+  const candidateIds =
+    editedIdsByTeam[team?.id] ?? initialIds ?? availableIds.slice(0, size.maximum);
   const selectedIds = candidateIds.filter((id) => availableIds.includes(id));
 
   function togglePlayer(playerId) {

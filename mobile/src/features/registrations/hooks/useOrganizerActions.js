@@ -37,7 +37,10 @@ export function useOrganizerActions({ isFinished, onReplace }) {
   const [updateAttendance] = useToastMutation(useUpdateAttendanceMutation);
   const [releaseRegistration] = useToastMutation(useReleaseRegistrationMutation);
   const refundRegistration = useConfirmedMutation(useRefundRegistrationMutation, 'Entry updated.');
-  const moveToWaitlist = useConfirmedMutation(useMoveRegistrationToWaitlistMutation, 'Moved to the waitlist.');
+  const moveToWaitlist = useConfirmedMutation(
+    useMoveRegistrationToWaitlistMutation,
+    'Moved to the waitlist.',
+  );
   const withdrawEntry = useConfirmedMutation(useWithdrawEntryMutation, 'Entry withdrawn.');
 
   function buildApproval(registration) {
@@ -79,7 +82,10 @@ export function useOrganizerActions({ isFinished, onReplace }) {
   function buildWaitlistMove(registration) {
     const dialog = {
       title: `Move ${registration.name} to the waitlist?`,
-      message: joinSentences(describeRefund(registration), 'They stay there until you release them.'),
+      message: joinSentences(
+        describeRefund(registration),
+        'They stay there until you release them.',
+      ),
       confirmLabel: 'Move',
     };
     return {
@@ -96,7 +102,11 @@ export function useOrganizerActions({ isFinished, onReplace }) {
       confirmLabel: 'Withdraw',
     };
     return [
-      { label: 'Replace a no-show', icon: 'swap-horizontal', onPress: () => onReplace(registration) },
+      {
+        label: 'Replace a no-show',
+        icon: 'swap-horizontal',
+        onPress: () => onReplace(registration),
+      },
       {
         label: 'Withdraw',
         icon: 'flag-outline',
@@ -133,7 +143,9 @@ export function useOrganizerActions({ isFinished, onReplace }) {
     return [
       isEditable && !isConfirmed && buildApproval(registration),
       isEditable && registration.isPromotionPaused && buildRelease(registration),
-      isConfirmed && !['not_due', 'paid_in_app'].includes(paymentState) && buildPaymentMark(registration),
+      isConfirmed &&
+        !['not_due', 'paid_in_app'].includes(paymentState) &&
+        buildPaymentMark(registration),
       isMovable && buildWaitlistMove(registration),
       ...(isEditable && isDrawn && !registration.isWithdrawn ? listDrawActions(registration) : []),
       (isEditable || registration.paidCents > 0) && buildRemoval(registration, isEditable),

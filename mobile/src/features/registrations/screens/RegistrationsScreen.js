@@ -38,7 +38,10 @@ export function RegistrationsScreen({ route }) {
   useSocketRoom('event', eventId);
 
   const canAddGuests = summary && !summary.isFinished && !isOffline;
-  const getSheetProps = (name) => ({ visible: sheetName === name, onClose: () => setSheetName(null) });
+  const getSheetProps = (name) => ({
+    visible: sheetName === name,
+    onClose: () => setSheetName(null),
+  });
 
   function openActions(registration) {
     setSelectedRegistration(registration);
@@ -54,7 +57,9 @@ export function RegistrationsScreen({ route }) {
     icon: 'clipboard-account-outline',
     title: 'Nobody has registered yet',
     message: 'Share the event, or add the people who signed up with you directly.',
-    action: canAddGuests ? { label: 'Add walk-ups', onPress: () => setSheetName('guests') } : undefined,
+    action: canAddGuests
+      ? { label: 'Add walk-ups', onPress: () => setSheetName('guests') }
+      : undefined,
   };
   const noMatchesState = {
     icon: 'magnify',
@@ -111,12 +116,20 @@ export function RegistrationsScreen({ route }) {
       <ActionSheet
         {...getSheetProps('menu')}
         actions={[
-          { label: 'Send an announcement', icon: 'bullhorn-outline', onPress: () => setSheetName('announcement') },
+          {
+            label: 'Send an announcement',
+            icon: 'bullhorn-outline',
+            onPress: () => setSheetName('announcement'),
+          },
           { label: 'Export as CSV', icon: 'file-download-outline', onPress: exportRegistrations },
         ]}
       />
       <AnnouncementSheet {...getSheetProps('announcement')} eventId={eventId} />
-      <GuestSheet {...getSheetProps('guests')} eventId={eventId} registersTeams={summary?.registersTeams} />
+      <GuestSheet
+        {...getSheetProps('guests')}
+        eventId={eventId}
+        registersTeams={summary?.registersTeams}
+      />
       {selectedRegistration ? (
         <ActionSheet
           {...getSheetProps('registration')}

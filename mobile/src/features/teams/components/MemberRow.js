@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { useRemoveTeamMemberMutation, useUpdateTeamMemberMutation } from '../../../api/generatedApi';
+import {
+  useRemoveTeamMemberMutation,
+  useUpdateTeamMemberMutation,
+} from '../../../api/generatedApi';
 import { useToastMutation } from '../../../api/useToastMutation';
 import { ActionSheet, Avatar, Badge, IconButton, ListRow } from '../../../components';
 import { useIsOffline } from '../../../services/connectivity';
@@ -65,7 +68,9 @@ export function MemberRow({ team, member }) {
       leading={<Avatar name={user.displayName} photoUrl={user.photoUrl} highlighted={isViewer} />}
       title={isViewer ? `${user.displayName} (you)` : user.displayName}
       subtitle={rating ? `${rating.division} · ${rating.value}` : `@${user.username}`}
-      onPress={() => navigation.navigate('PlayerRating', { userId: user.id, division: rating?.division })}
+      onPress={() =>
+        navigation.navigate('PlayerRating', { userId: user.id, division: rating?.division })
+      }
       trailing={
         <>
           {isCaptain ? <Badge label="Captain" tone="accent" /> : null}

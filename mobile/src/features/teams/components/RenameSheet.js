@@ -19,7 +19,12 @@ export function RenameSheet({ team, visible, onClose }) {
       title="Rename the team"
       footer={<Button label="Save" loading={isSubmitting} onPress={submit} />}
     >
-      <FormTextField {...fieldProps} label="Team name" maxLength={MAX_NAME_LENGTH} autoCapitalize="words" />
+      <FormTextField
+        {...fieldProps}
+        label="Team name"
+        maxLength={MAX_NAME_LENGTH}
+        autoCapitalize="words"
+      />
     </BottomSheet>
   );
 }

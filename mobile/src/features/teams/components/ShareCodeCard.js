@@ -47,13 +47,20 @@ export function ShareCodeCard({ team }) {
           </Text>
         </Stack>
         <IconButton icon="content-copy" label="Copy the code" variant="plain" onPress={copyCode} />
-        <IconButton icon="share-variant-outline" label="Share the code" variant="plain" onPress={shareInvitation} />
+        <IconButton
+          icon="share-variant-outline"
+          label="Share the code"
+          variant="plain"
+          onPress={shareInvitation}
+        />
       </Row>
       <BottomSheet
         visible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
         title={`Join ${team.name}`}
-        footer={<Button label="Share the link" icon="share-variant-outline" onPress={shareInvitation} />}
+        footer={
+          <Button label="Share the link" icon="share-variant-outline" onPress={shareInvitation} />
+        }
       >
         <Stack align="center">
           <QrCode value={joinUrl} label={`QR code to join ${team.name}`} size={220} />

@@ -14,7 +14,9 @@ export function TeamCard({ team }) {
   return (
     <Card variant={isInvitation ? 'highlighted' : 'default'} padding={null} gap={null}>
       <ListRow
-        leading={<Avatar name={team.name} shape="square" size={52} highlighted={team.isViewerCaptain} />}
+        leading={
+          <Avatar name={team.name} shape="square" size={52} highlighted={team.isViewerCaptain} />
+        }
         title={team.name}
         subtitle={isInvitation ? `You're invited · ${playerCount}` : playerCount}
         trailing={team.isViewerCaptain ? <Badge label="Captain" tone="accent" /> : null}

@@ -81,7 +81,11 @@ export function TeamEvents({ team, record }) {
             ))}
           </ListGroup>
           {query.hasNextPage ? (
-            <Button label="Show earlier events" variant="secondary" onPress={() => query.fetchNextPage()} />
+            <Button
+              label="Show earlier events"
+              variant="secondary"
+              onPress={() => query.fetchNextPage()}
+            />
           ) : null}
         </>
       )}

@@ -38,13 +38,17 @@ export function TeamMenu({ team }) {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const [sheetName, setSheetName] = useState(null);
-  const resetShareCode = useConfirmedMutation(useResetShareCodeMutation, 'The team has a new code.');
+  const resetShareCode = useConfirmedMutation(
+    useResetShareCodeMutation,
+    'The team has a new code.',
+  );
   const updateMember = useConfirmedMutation(useUpdateTeamMemberMutation);
   const removeMember = useConfirmedMutation(useRemoveTeamMemberMutation, `You left ${team.name}.`);
   const disbandTeam = useConfirmedMutation(useDisbandTeamMutation, `${team.name} has disbanded.`);
   const { id: teamId, isViewerCaptain } = team;
   const memberArgs = { teamId, userId: useCurrentUser().id };
-  const isOnlyCaptain = isViewerCaptain && team.members.filter(({ isCaptain }) => isCaptain).length === 1;
+  const isOnlyCaptain =
+    isViewerCaptain && team.members.filter(({ isCaptain }) => isCaptain).length === 1;
   const closeSheet = () => setSheetName(null);
 
   async function goBackOnSuccess(pendingResult) {
@@ -54,17 +58,23 @@ export function TeamMenu({ team }) {
   }
 
   const actions = [
-    isViewerCaptain && { label: 'Rename', icon: 'pencil-outline', onPress: () => setSheetName('rename') },
+    isViewerCaptain && {
+      label: 'Rename',
+      icon: 'pencil-outline',
+      onPress: () => setSheetName('rename'),
+    },
     isViewerCaptain && {
       label: 'Get a new share code',
       icon: 'refresh',
       onPress: () => resetShareCode(RESET_CODE_DIALOG, { teamId }),
     },
-    isViewerCaptain && !isOnlyCaptain && {
-      label: 'Step down as captain',
-      icon: 'crown-outline',
-      onPress: () => updateMember(STEP_DOWN_DIALOG, { ...memberArgs, memberUpdate: { isCaptain: false } }),
-    },
+    isViewerCaptain &&
+      !isOnlyCaptain && {
+        label: 'Step down as captain',
+        icon: 'crown-outline',
+        onPress: () =>
+          updateMember(STEP_DOWN_DIALOG, { ...memberArgs, memberUpdate: { isCaptain: false } }),
+      },
     {
       label: 'Leave the team',
       description: isOnlyCaptain ? 'Make someone else a captain first' : undefined,
@@ -83,8 +93,18 @@ export function TeamMenu({ team }) {
 
   return (
     <>
-      <IconButton icon="dots-horizontal" label="Team options" disabled={isOffline} onPress={() => setSheetName('menu')} />
-      <ActionSheet visible={sheetName === 'menu'} onClose={closeSheet} title={team.name} actions={actions} />
+      <IconButton
+        icon="dots-horizontal"
+        label="Team options"
+        disabled={isOffline}
+        onPress={() => setSheetName('menu')}
+      />
+      <ActionSheet
+        visible={sheetName === 'menu'}
+        onClose={closeSheet}
+        title={team.name}
+        actions={actions}
+      />
       <RenameSheet team={team} visible={sheetName === 'rename'} onClose={closeSheet} />
     </>
   );

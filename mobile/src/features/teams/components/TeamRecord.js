@@ -10,7 +10,12 @@ export function ResultMark({ hasWon }) {
   const styles = useStyles();
 
   return (
-    <View role="img" aria-label={hasWon ? 'Win' : 'Loss'} accessible style={[styles.mark, hasWon ? styles.win : styles.loss]}>
+    <View
+      role="img"
+      aria-label={hasWon ? 'Win' : 'Loss'}
+      accessible
+      style={[styles.mark, hasWon ? styles.win : styles.loss]}
+    >
       <Text variant="captionStrong" color={hasWon ? 'success' : 'error'}>
         {hasWon ? 'W' : 'L'}
       </Text>

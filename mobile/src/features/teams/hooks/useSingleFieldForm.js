@@ -27,6 +27,11 @@ export function useSingleFieldForm({ schema, initialText = '', save, onSaved }) 
     form,
     submit,
     isSubmitting: form.formState.isSubmitting,
-    fieldProps: { control: form.control, name: 'text', returnKeyType: 'done', onSubmitEditing: submit },
+    fieldProps: {
+      control: form.control,
+      name: 'text',
+      returnKeyType: 'done',
+      onSubmitEditing: submit,
+    },
   };
 }

@@ -37,7 +37,9 @@ export function CreateTeamScreen({ navigation }) {
   return (
     <Screen
       title="Create a team"
-      footer={<Button label="Create team" loading={isSubmitting} disabled={isOffline} onPress={submit} />}
+      footer={
+        <Button label="Create team" loading={isSubmitting} disabled={isOffline} onPress={submit} />
+      }
     >
       <Stack align="center" padding="sm">
         {name ? (

@@ -61,7 +61,9 @@ export function JoinTeamScreen({ navigation, route }) {
   return (
     <Screen
       title="Join a team"
-      footer={<Button label="Join team" loading={isSubmitting} disabled={isOffline} onPress={submit} />}
+      footer={
+        <Button label="Join team" loading={isSubmitting} disabled={isOffline} onPress={submit} />
+      }
     >
       <Text color="textSecondary">
         Anyone on the team can find the share code on the team's page. You can also scan its QR code

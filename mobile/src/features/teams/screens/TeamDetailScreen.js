@@ -2,7 +2,16 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useGetTeamQuery, useGetTeamRecordQuery } from '../../../api/generatedApi';
-import { Avatar, Card, ContentTabs, QueryState, Row, Screen, Stack, Text } from '../../../components';
+import {
+  Avatar,
+  Card,
+  ContentTabs,
+  QueryState,
+  Row,
+  Screen,
+  Stack,
+  Text,
+} from '../../../components';
 import { makeStyles } from '../../../theme';
 import { toZonedMoment } from '../../../utils/dates';
 import { InvitationActions } from '../components/InvitationActions';
@@ -23,7 +32,12 @@ function TeamHeading({ team }) {
 
   return (
     <Row gap="lg">
-      <Avatar name={team.name} shape="square" size={68} highlighted={team.viewerStatus === 'confirmed'} />
+      <Avatar
+        name={team.name}
+        shape="square"
+        size={68}
+        highlighted={team.viewerStatus === 'confirmed'}
+      />
       <Stack gap={null} flex>
         <Text variant="headline">{team.name}</Text>
         <Text variant="meta" color="textSecondary">
