@@ -5,11 +5,13 @@ from datetime import datetime
 from uuid import UUID
 
 from cutshot.context import Context
+from cutshot.core.enums import PaymentMode
 from cutshot.core.errors import ConflictError, InvalidInputError
 from cutshot.courts.models import Court
 from cutshot.events.models import Event, EventStatus
 from cutshot.events.schemas import EventCreate, EventInput
 from cutshot.events.service import lock_organized_event, mark_event_changed
+from cutshot.payments.service import require_in_app_payment
 from cutshot.users.cities import get_city_or_raise
 from cutshot.users.models import User
 
@@ -37,7 +39,8 @@ class Venue:
     time_zone: str
 
 
-async def resolve_venue(context: Context, body: EventInput) -> Venue:
+async def resolve_venue(context: Context, body: EventInput, current_court_id: UUID | None = None) -> Venue:
+    """A retired court is valid only as `current_court_id`."""
     if body.court_id is None and body.venue_text is not None and body.city_id is not None:
         city = get_city_or_raise(body.city_id)
         return Venue(
@@ -50,8 +53,8 @@ async def resolve_venue(context: Context, body: EventInput) -> Venue:
             time_zone=city.time_zone,
         )
     court = await context.session.get(Court, body.court_id)
-    if court is None:
-        raise UnknownCourtError(f"court_id={body.court_id} does not exist")
+    if court is None or (court.is_retired and court.id != current_court_id):
+        raise UnknownCourtError(f"court_id={body.court_id} is not in the directory")
     return Venue(
         court_id=court.id,
         city_id=None,
@@ -74,8 +77,14 @@ def require_future_start(context: Context, start_at: datetime) -> None:
         raise StartInPastError(f"start_at={start_at.isoformat()} is not in the future")
 
 
+def require_payment_support(context: Context, body: EventInput) -> None:
+    if body.payment_mode is PaymentMode.IN_APP:
+        require_in_app_payment(context, body.fee_cents)
+
+
 async def create_event(context: Context, organizer: User, body: EventCreate) -> Event:
     require_future_start(context, body.start_at)
+    require_payment_support(context, body)
     event = Event(
         organizer_id=organizer.id,
         status=EventStatus.DRAFT if body.is_draft else EventStatus.OPEN,

@@ -8,6 +8,7 @@ from cutshot.core.enums import Division, PaymentMode, Surface
 from cutshot.core.schemas import ApiModel, Latitude, Longitude, Name, Timestamp, collapse_whitespace
 from cutshot.events.models import EventCategory, EventStatus, EventType, SkillLevel
 from cutshot.rules.formats import (
+    MAX_COURT_COUNT,
     MAX_ENTRY_COUNT,
     MAX_ROUND_ROBIN_ENTRY_COUNT,
     MIN_POOL_SIZE,
@@ -17,7 +18,6 @@ from cutshot.rules.formats import (
 )
 from cutshot.users.schemas import UserSummary
 
-MAX_COURT_COUNT = 64
 MAX_TEAM_SIZE = 9
 MAX_FEE_CENTS = 500_000
 

@@ -1,3 +1,38 @@
-from cutshot.context import Job
+"""Starts and completes the events whose time has come."""
 
-JOBS: list[Job] = []
+from collections.abc import Awaitable, Callable
+
+from sqlalchemy import ColumnElement, and_, select
+
+from cutshot.context import Context, Job, Runtime
+from cutshot.events.models import IS_ACTIVE, IS_UPCOMING, Event
+from cutshot.organizer.lifecycle import complete_event, start_event
+
+
+async def process_due_events(
+    context: Context, is_due: ColumnElement[bool], process_event: Callable[[Context, Event], Awaitable[None]]
+) -> None:
+    """Commit one event at a time. An event that is locked elsewhere waits for the next run."""
+    statement = (
+        select(Event)
+        .where(is_due)
+        .limit(1)
+        .with_for_update(key_share=True, skip_locked=True)
+        .execution_options(populate_existing=True)
+    )
+    while event := await context.session.scalar(statement):
+        await process_event(context, event)
+        await context.commit()
+
+
+async def start_due_events(runtime: Runtime) -> None:
+    async with runtime.open_context() as context:
+        await process_due_events(context, and_(IS_UPCOMING, Event.start_at <= context.now), start_event)
+
+
+async def complete_due_events(runtime: Runtime) -> None:
+    async with runtime.open_context() as context:
+        await process_due_events(context, and_(IS_ACTIVE, Event.completes_at <= context.now), complete_event)
+
+
+JOBS: list[Job] = [start_due_events, complete_due_events]

@@ -2,14 +2,12 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
-from cutshot.context import Context
 from cutshot.core.enums import Division
-from cutshot.courts.models import Court
 from cutshot.events.creation import create_event
 from cutshot.events.models import SkillLevel
 from cutshot.events.schemas import EventCreate
 from cutshot.users.models import Role, User
-from dev.accounts import RALEIGH_CITY_ID, get_or_create_account
+from dev.accounts import get_or_create_account
 from dev.demo.event_plan import EventPhase, EventPlan
 from dev.demo.event_plans import EVENT_PLANS
 from dev.demo.state import DemoState
@@ -26,13 +24,11 @@ SKILL_LEVEL_BY_DIVISION = {
 }
 
 
-async def build_event_body(context: Context, state: DemoState, plan: EventPlan) -> EventCreate:
+def build_event_body(state: DemoState, plan: EventPlan) -> EventCreate:
     return EventCreate.model_validate(
         vars(plan)
         | {
-            "court_id": await context.session.scalar(select(Court.id).filter_by(name=plan.court_name)),
-            "venue_text": plan.court_name,
-            "city_id": RALEIGH_CITY_ID,
+            "court_id": state.court_ids[plan.court_name],
             "skill_level": SKILL_LEVEL_BY_DIVISION[plan.division],
             "start_at": plan.get_start_time(state),
             "is_draft": plan.phase is EventPhase.DRAFT,
@@ -51,5 +47,5 @@ async def create_demo_events(state: DemoState) -> None:
         state.clock.set_time(min(start_at - timedelta(days=30), state.now - timedelta(days=20)))
         async with state.runtime.open_context() as context:
             organizer = (await context.session.scalars(select(User).filter_by(username=plan.organizer))).one()
-            event = await create_event(context, organizer, await build_event_body(context, state, plan))
+            event = await create_event(context, organizer, build_event_body(state, plan))
             state.event_ids[plan.name] = event.id
