@@ -235,6 +235,11 @@ export type DeleteDraftEventApiResponse = unknown;
 export type DeleteDraftEventApiArg = {
     eventId: string;
 };
+export type UpdateEventApiResponse = EventDetail;
+export type UpdateEventApiArg = {
+    eventId: string;
+    eventInput: EventInput;
+};
 export type PublishEventApiResponse = EventDetail;
 export type PublishEventApiArg = {
     eventId: string;
@@ -253,6 +258,12 @@ export type ListAnnouncementsApiArg = {
     eventId: string;
     cursor?: string | null;
     limit?: number;
+};
+export type CreateAnnouncementApiResponse = 
+/** status 201 Successful Response */ AnnouncementResponse;
+export type CreateAnnouncementApiArg = {
+    eventId: string;
+    announcementCreate: AnnouncementCreate;
 };
 export type GetDrawApiResponse = DrawResponse;
 export type GetDrawApiArg = {
@@ -391,6 +402,20 @@ export type UpdateNotificationToggleApiArg = {
 export type RegisterDeviceTokenApiResponse = unknown;
 export type RegisterDeviceTokenApiArg = {
     deviceTokenCreate: DeviceTokenCreate;
+};
+export type ListOrganizedEventsApiResponse = PageEventSummary;
+export type ListOrganizedEventsApiArg = {
+    phase: EventPhase;
+    cursor?: string | null;
+    limit?: number;
+};
+export type CancelEventApiResponse = unknown;
+export type CancelEventApiArg = {
+    eventId: string;
+};
+export type CompleteEventApiResponse = unknown;
+export type CompleteEventApiArg = {
+    eventId: string;
 };
 export type GetPaymentAvailabilityApiResponse = 
 /** status 200 Successful Response */ PaymentAvailabilityResponse;
@@ -1140,6 +1165,27 @@ export type EventCreate = {
     paymentMode?: PaymentMode;
     isDraft?: boolean;
 };
+export type EventInput = {
+    type: EventType;
+    name: string;
+    description?: string;
+    division: Division;
+    skillLevel?: SkillLevel;
+    category?: EventCategory;
+    surface?: Surface;
+    courtId?: string | null;
+    venueText?: string | null;
+    cityId?: number | null;
+    courtCount?: number;
+    startAt: string;
+    recurrence?: Recurrence | null;
+    format?: EventFormat | null;
+    drawOptions?: DrawOptions;
+    teamSize?: number;
+    capacity: number;
+    feeCents?: number;
+    paymentMode?: PaymentMode;
+};
 export type AnnouncementResponse = {
     id: number;
     body: string;
@@ -1148,6 +1194,9 @@ export type AnnouncementResponse = {
 export type PageAnnouncementResponse = {
     items: AnnouncementResponse[];
     nextCursor: string | null;
+};
+export type AnnouncementCreate = {
+    body: string;
 };
 export type DrawSummary = {
     guaranteedMatchCount: number;
@@ -1475,6 +1524,7 @@ export type DeviceTokenCreate = {
     token: string;
     platform: DevicePlatform;
 };
+export type EventPhase = 'draft' | 'upcoming' | 'running' | 'past';
 export type PaymentAvailabilityResponse = {
     isAvailable: boolean;
 };
@@ -1777,4 +1827,4 @@ export type RoleRequestCreate = {
     role: 'organizer' | 'coach';
     note?: string;
 };
-export declare const useCheckAccountDeletionQuery: any, useGetCurrentUserQuery: any, useDeleteAccountMutation: any, useGetContactQuery: any, useCountReviewItemsQuery: any, useListReviewItemsQuery: any, useDecideReviewItemMutation: any, useGetUpcomingAgendaQuery: any, useListPastAgendaItemsQuery: any, useAddEventCountsMutation: any, useListEventCountsQuery: any, useSendSignInEmailMutation: any, useSignInWithCodeMutation: any, useSignInWithLinkMutation: any, useSignInWithProviderMutation: any, useSignOutMutation: any, useListCourtIdsFreeTodayQuery: any, useGetCourtAvailabilityQuery: any, useListCourtSlotsQuery: any, useUpdateSlotAlertMutation: any, useCreateBookingMutation: any, useGetBookingQuery: any, useCancelBookingMutation: any, useRefundBookingMutation: any, useUpdateCourtMutation: any, useGetCourtQuery: any, useListCourtBookingsQuery: any, useListCourtBlocksQuery: any, useCreateCourtBlockMutation: any, useDeleteCourtBlockMutation: any, useListThreadsQuery: any, useOpenThreadMutation: any, useGetUnreadMessageCountQuery: any, useGetThreadQuery: any, useListMessagesQuery: any, useBlockPeerMutation: any, useReportPeerMutation: any, useListBlockedUsersQuery: any, useUnblockUserMutation: any, useGetCheckoutQuery: any, usePayForPurchaseMutation: any, useListCourtsQuery: any, useCreateCourtMutation: any, useListRetiredCourtsQuery: any, useAddCourtPhotoMutation: any, useRemoveCourtPhotoMutation: any, useSuggestCourtCorrectionMutation: any, useListEventsQuery: any, useCreateEventMutation: any, useListCourtEventsQuery: any, useGetEventQuery: any, useDeleteDraftEventMutation: any, usePublishEventMutation: any, useFollowEventMutation: any, useUnfollowEventMutation: any, useListAnnouncementsQuery: any, useGetDrawQuery: any, usePublishDrawMutation: any, useSummarizeFormatQuery: any, usePreviewDrawQuery: any, useUpdatePoolsMutation: any, useGetPlayoffSeedingQuery: any, usePublishPlayoffMutation: any, useWithdrawEntryMutation: any, useReplaceEntryMutation: any, useGetMatchQuery: any, useAddPointsMutation: any, useSaveSetMutation: any, useDeleteLastSetMutation: any, useSubmitResultMutation: any, useUpdateMatchLineupMutation: any, useRecordPickupMatchMutation: any, useDeletePickupMatchMutation: any, useGetUpNextQuery: any, useGetTeamRecordQuery: any, useMoveMatchMutation: any, useDelayScheduleMutation: any, useUpdateCourtCountMutation: any, useSkipLeagueDateMutation: any, usePostponeLeagueDateMutation: any, useListNotificationsQuery: any, useCountUnreadNotificationsQuery: any, useMarkNotificationsReadMutation: any, useListNotificationTogglesQuery: any, useUpdateNotificationToggleMutation: any, useRegisterDeviceTokenMutation: any, useGetPaymentAvailabilityQuery: any, useListPaymentsQuery: any, useListSavedCardsQuery: any, useSaveCardMutation: any, useSetDefaultCardMutation: any, useRemoveSavedCardMutation: any, useGetPayoutOverviewQuery: any, useListPayoutStatementsQuery: any, useStartPayoutOnboardingMutation: any, useGetLeaderboardQuery: any, useGetPlayerRatingsQuery: any, useListRatingHistoryQuery: any, useListRegistrationsQuery: any, useCreateRegistrationMutation: any, useGetRegistrationSummaryQuery: any, useAddGuestRegistrationsMutation: any, useCreateRegistrationExportMutation: any, useApproveRegistrationMutation: any, useRefundRegistrationMutation: any, useMoveRegistrationToWaitlistMutation: any, useReleaseRegistrationMutation: any, useUpdateAttendanceMutation: any, useListEntriesQuery: any, useListTeamEventsQuery: any, useGetViewerRegistrationQuery: any, useCancelRegistrationMutation: any, useUpdateRegistrationLineupMutation: any, useLeaveLineupMutation: any, useUpdateAutoChargeMutation: any, useListFreeAgentsQuery: any, useJoinFreeAgentsMutation: any, useLeaveFreeAgentsMutation: any, useInviteFreeAgentMutation: any, useListTeamsQuery: any, useCreateTeamMutation: any, useGetTeamPreviewQuery: any, useJoinTeamMutation: any, useGetTeamQuery: any, useRenameTeamMutation: any, useDisbandTeamMutation: any, useResetShareCodeMutation: any, useInviteTeamMemberMutation: any, useAcceptTeamInvitationMutation: any, useUpdateTeamMemberMutation: any, useRemoveTeamMemberMutation: any, useUpdateProfileMutation: any, useUpdateProfilePhotoMutation: any, useRemoveProfilePhotoMutation: any, useRequestRoleMutation: any, useSearchCitiesQuery: any;
+export declare const useCheckAccountDeletionQuery: any, useGetCurrentUserQuery: any, useDeleteAccountMutation: any, useGetContactQuery: any, useCountReviewItemsQuery: any, useListReviewItemsQuery: any, useDecideReviewItemMutation: any, useGetUpcomingAgendaQuery: any, useListPastAgendaItemsQuery: any, useAddEventCountsMutation: any, useListEventCountsQuery: any, useSendSignInEmailMutation: any, useSignInWithCodeMutation: any, useSignInWithLinkMutation: any, useSignInWithProviderMutation: any, useSignOutMutation: any, useListCourtIdsFreeTodayQuery: any, useGetCourtAvailabilityQuery: any, useListCourtSlotsQuery: any, useUpdateSlotAlertMutation: any, useCreateBookingMutation: any, useGetBookingQuery: any, useCancelBookingMutation: any, useRefundBookingMutation: any, useUpdateCourtMutation: any, useGetCourtQuery: any, useListCourtBookingsQuery: any, useListCourtBlocksQuery: any, useCreateCourtBlockMutation: any, useDeleteCourtBlockMutation: any, useListThreadsQuery: any, useOpenThreadMutation: any, useGetUnreadMessageCountQuery: any, useGetThreadQuery: any, useListMessagesQuery: any, useBlockPeerMutation: any, useReportPeerMutation: any, useListBlockedUsersQuery: any, useUnblockUserMutation: any, useGetCheckoutQuery: any, usePayForPurchaseMutation: any, useListCourtsQuery: any, useCreateCourtMutation: any, useListRetiredCourtsQuery: any, useAddCourtPhotoMutation: any, useRemoveCourtPhotoMutation: any, useSuggestCourtCorrectionMutation: any, useListEventsQuery: any, useCreateEventMutation: any, useListCourtEventsQuery: any, useGetEventQuery: any, useDeleteDraftEventMutation: any, useUpdateEventMutation: any, usePublishEventMutation: any, useFollowEventMutation: any, useUnfollowEventMutation: any, useListAnnouncementsQuery: any, useCreateAnnouncementMutation: any, useGetDrawQuery: any, usePublishDrawMutation: any, useSummarizeFormatQuery: any, usePreviewDrawQuery: any, useUpdatePoolsMutation: any, useGetPlayoffSeedingQuery: any, usePublishPlayoffMutation: any, useWithdrawEntryMutation: any, useReplaceEntryMutation: any, useGetMatchQuery: any, useAddPointsMutation: any, useSaveSetMutation: any, useDeleteLastSetMutation: any, useSubmitResultMutation: any, useUpdateMatchLineupMutation: any, useRecordPickupMatchMutation: any, useDeletePickupMatchMutation: any, useGetUpNextQuery: any, useGetTeamRecordQuery: any, useMoveMatchMutation: any, useDelayScheduleMutation: any, useUpdateCourtCountMutation: any, useSkipLeagueDateMutation: any, usePostponeLeagueDateMutation: any, useListNotificationsQuery: any, useCountUnreadNotificationsQuery: any, useMarkNotificationsReadMutation: any, useListNotificationTogglesQuery: any, useUpdateNotificationToggleMutation: any, useRegisterDeviceTokenMutation: any, useListOrganizedEventsQuery: any, useCancelEventMutation: any, useCompleteEventMutation: any, useGetPaymentAvailabilityQuery: any, useListPaymentsQuery: any, useListSavedCardsQuery: any, useSaveCardMutation: any, useSetDefaultCardMutation: any, useRemoveSavedCardMutation: any, useGetPayoutOverviewQuery: any, useListPayoutStatementsQuery: any, useStartPayoutOnboardingMutation: any, useGetLeaderboardQuery: any, useGetPlayerRatingsQuery: any, useListRatingHistoryQuery: any, useListRegistrationsQuery: any, useCreateRegistrationMutation: any, useGetRegistrationSummaryQuery: any, useAddGuestRegistrationsMutation: any, useCreateRegistrationExportMutation: any, useApproveRegistrationMutation: any, useRefundRegistrationMutation: any, useMoveRegistrationToWaitlistMutation: any, useReleaseRegistrationMutation: any, useUpdateAttendanceMutation: any, useListEntriesQuery: any, useListTeamEventsQuery: any, useGetViewerRegistrationQuery: any, useCancelRegistrationMutation: any, useUpdateRegistrationLineupMutation: any, useLeaveLineupMutation: any, useUpdateAutoChargeMutation: any, useListFreeAgentsQuery: any, useJoinFreeAgentsMutation: any, useLeaveFreeAgentsMutation: any, useInviteFreeAgentMutation: any, useListTeamsQuery: any, useCreateTeamMutation: any, useGetTeamPreviewQuery: any, useJoinTeamMutation: any, useGetTeamQuery: any, useRenameTeamMutation: any, useDisbandTeamMutation: any, useResetShareCodeMutation: any, useInviteTeamMemberMutation: any, useAcceptTeamInvitationMutation: any, useUpdateTeamMemberMutation: any, useRemoveTeamMemberMutation: any, useUpdateProfileMutation: any, useUpdateProfilePhotoMutation: any, useRemoveProfilePhotoMutation: any, useRequestRoleMutation: any, useSearchCitiesQuery: any;
