@@ -1,3 +1,11 @@
+import { CourtBoardScreen } from './screens/CourtBoardScreen';
+import { DrawPreviewScreen } from './screens/DrawPreviewScreen';
+import { PickupMatchScreen } from './screens/PickupMatchScreen';
+
 export default {
-  screens: [],
+  screens: [
+    { name: 'DrawPreview', component: DrawPreviewScreen },
+    { name: 'CourtBoard', component: CourtBoardScreen },
+    { name: 'PickupMatch', component: PickupMatchScreen },
+  ],
 };

@@ -1,3 +1,7 @@
+import { DiscoverScreen } from './screens/DiscoverScreen';
+import { EventDetailScreen } from './screens/EventDetailScreen';
+
 export default {
-  screens: [],
+  tabs: { Discover: DiscoverScreen },
+  screens: [{ name: 'EventDetail', component: EventDetailScreen, path: 'events/:eventId' }],
 };

@@ -1,3 +1,9 @@
+import { EventEditorScreen } from './screens/EventEditorScreen';
+import { OrganizerHubScreen } from './screens/OrganizerHubScreen';
+
 export default {
-  screens: [],
+  screens: [
+    { name: 'OrganizerHub', component: OrganizerHubScreen, path: 'organizer' },
+    { name: 'EventEditor', component: EventEditorScreen },
+  ],
 };

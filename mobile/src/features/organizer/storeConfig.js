@@ -1,1 +1,1 @@
-export default {};
+export default { offlineEndpoints: { listOrganizedEvents: 4 } };
