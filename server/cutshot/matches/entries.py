@@ -39,15 +39,14 @@ class Entry:
 
 Entries = dict[UUID, Entry]
 
-# The columns are in the order of Entry's fields.
 _SELECT_ENTRIES = (
     select(
         Registration.id,
         func.coalesce(
             Team.name, Registration.guest_name, func.nullif(User.display_name, ""), DELETED_USER_NAME
-        ),
+        ).label("name"),
         Registration.status,
-        Registration.withdrawn_at.is_not(None),
+        Registration.withdrawn_at.is_not(None).label("has_withdrawn"),
         Registration.user_id,
         Registration.team_id,
         Registration.seed,
@@ -56,12 +55,12 @@ _SELECT_ENTRIES = (
             select(LineupMember.user_id)
             .where(LineupMember.registration_id == Registration.id)
             .scalar_subquery()
-        ),
+        ).label("player_ids"),
         func.array(
             select(TeamMember.user_id)
             .where(TeamMember.team_id == Registration.team_id, TeamMember.is_captain)
             .scalar_subquery()
-        ),
+        ).label("captain_ids"),
     )
     .outerjoin(Team, Team.id == Registration.team_id)
     .outerjoin(User, User.id == Registration.user_id)
@@ -74,7 +73,7 @@ _SELECT_ENTRIES_BY_ID = _SELECT_ENTRIES.where(Registration.id.in_(bindparam("ids
 async def load_event_entries(context: Context, event_id: UUID) -> Entries:
     """Return the registrations of every status, in registration order."""
     rows = await context.session.execute(_SELECT_EVENT_ENTRIES, {"event_id": event_id})
-    return {row.id: Entry(*row) for row in rows}
+    return {row.id: Entry(**row._asdict()) for row in rows}
 
 
 async def load_match_entries(context: Context, match: Match, other_ids: Collection[UUID] = ()) -> Entries:
@@ -85,7 +84,7 @@ async def load_match_entries(context: Context, match: Match, other_ids: Collecti
         *other_ids,
     }
     rows = await context.session.execute(_SELECT_ENTRIES_BY_ID, {"ids": list(ids)})
-    return {row.id: Entry(*row) for row in rows}
+    return {row.id: Entry(**row._asdict()) for row in rows}
 
 
 def get_side_entries(side: MatchSide, entries: Entries) -> list[Entry]:

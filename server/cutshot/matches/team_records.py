@@ -18,8 +18,10 @@ from cutshot.teams.service import get_team_or_raise
 MAX_LISTED_EVENT_COUNT = 50
 MAX_LISTED_RESULT_COUNT = 20
 
+_MatchRow = Row[*tuple[Any, ...]]
 
-async def _list_final_matches(context: Context, team_id: UUID) -> Sequence[Row[Any]]:
+
+async def _list_final_matches(context: Context, team_id: UUID) -> Sequence[_MatchRow]:
     columns = Match.__table__.c
     is_side_a = columns.registration_a_id == Registration.id
     rows = await context.session.execute(
@@ -56,12 +58,12 @@ async def _list_final_matches(context: Context, team_id: UUID) -> Sequence[Row[A
     return rows.all()
 
 
-def _get_own_sets(row: Row[Any]) -> list[SetScore]:
+def _get_own_sets(row: _MatchRow) -> list[SetScore]:
     """Return the sets with the team as side A."""
     return [SetScore(a, b) if row.side == Side.A else SetScore(b, a) for a, b in row.set_points]
 
 
-async def _build_results(context: Context, rows: Sequence[Row[Any]]) -> list[TeamResult]:
+async def _build_results(context: Context, rows: Sequence[_MatchRow]) -> list[TeamResult]:
     names = await get_registration_names(context, [row.opponent_id for row in rows])
     return [
         TeamResult(

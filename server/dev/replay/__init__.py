@@ -1,0 +1,1 @@
+"""Plays files of real results through the HTTP API."""
