@@ -10,7 +10,6 @@ from cutshot.events.models import Event
 from cutshot.events.service import get_event_or_raise
 from cutshot.matches import permissions
 from cutshot.matches.entries import (
-    DELETED_USER_NAME,
     Entries,
     find_player_side,
     get_player_ids,
@@ -71,7 +70,7 @@ async def _build_lineups(
     rows = await context.session.execute(
         select(User.id, User.display_name).where(User.id.in_(user_ids)).order_by(User.display_name, User.id)
     )
-    names = {user_id: name or DELETED_USER_NAME for user_id, name in rows}
+    names = {row.id: row.display_name for row in rows}
     rating_changes = await list_match_rating_changes(context, match.id) if match.outcome else {}
     return {
         side: MatchLineup(
@@ -98,7 +97,7 @@ def _build_change(change: MatchChange, actor_name: str | None, entries: Entries)
     return MatchChangeResponse(
         id=change.id,
         description=change.template.format(entry=entry_name),
-        actor_name=(actor_name or DELETED_USER_NAME) if change.actor_id else AUTOMATIC_ACTOR_NAME,
+        actor_name=actor_name or AUTOMATIC_ACTOR_NAME,
         created_at=change.created_at,
     )
 

@@ -4,16 +4,16 @@ from collections.abc import Collection
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import Uuid, any_, bindparam, func, select
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from cutshot.context import Context
 from cutshot.matches.models import Match, MatchSide
 from cutshot.registrations.models import LineupMember, Registration, RegistrationStatus
+from cutshot.registrations.queries import REGISTRATION_NAME
 from cutshot.rules.scoring import Side
 from cutshot.teams.models import Team, TeamMember
 from cutshot.users.models import User
-
-DELETED_USER_NAME = "Former player"
 
 
 @dataclass(slots=True)
@@ -42,9 +42,7 @@ Entries = dict[UUID, Entry]
 _SELECT_ENTRIES = (
     select(
         Registration.id,
-        func.coalesce(
-            Team.name, Registration.guest_name, func.nullif(User.display_name, ""), DELETED_USER_NAME
-        ).label("name"),
+        REGISTRATION_NAME.label("name"),
         Registration.status,
         Registration.withdrawn_at.is_not(None).label("has_withdrawn"),
         Registration.user_id,
@@ -67,7 +65,7 @@ _SELECT_ENTRIES = (
     .order_by(Registration.sequence)
 )
 _SELECT_EVENT_ENTRIES = _SELECT_ENTRIES.where(Registration.event_id == bindparam("event_id"))
-_SELECT_ENTRIES_BY_ID = _SELECT_ENTRIES.where(Registration.id.in_(bindparam("ids", expanding=True)))
+_SELECT_ENTRIES_BY_ID = _SELECT_ENTRIES.where(Registration.id == any_(bindparam("ids", type_=ARRAY(Uuid))))
 
 
 async def load_event_entries(context: Context, event_id: UUID) -> Entries:

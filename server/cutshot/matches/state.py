@@ -10,7 +10,6 @@ from cutshot.context import Context
 from cutshot.core.enums import Surface
 from cutshot.core.errors import NotFoundError
 from cutshot.events.models import Event, EventStatus
-from cutshot.events.service import lock_event
 from cutshot.matches.entries import Entries, load_event_entries
 from cutshot.matches.errors import DrawNotPublishedError, EventClosedError
 from cutshot.matches.models import Draw, DrawLayout, DrawSettings, Match, Stage
@@ -19,7 +18,14 @@ from cutshot.rules.formats import EventFormat, ScoringFormat
 from cutshot.rules.league_dates import generate_league_dates
 from cutshot.rules.scoring import get_default_scoring
 
-_SELECT_EVENT_ID = select(Match.event_id).where(Match.id == bindparam("match_id"))
+_LOCK_MATCH_EVENT = (
+    select(Event)
+    .where(Event.id == select(Match.event_id).where(Match.id == bindparam("match_id")).scalar_subquery())
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
+_SELECT_MATCH = select(Match).where(Match.id == bindparam("match_id"))
+_SELECT_DRAW = select(Draw).where(Draw.event_id == bindparam("event_id"))
 _SELECT_MATCHES = (
     select(Match)
     .where(Match.event_id == bindparam("event_id"))
@@ -119,7 +125,7 @@ def create_empty_draw(event_id: UUID, settings: DrawSettings) -> Draw:
 
 async def load_draw_state(context: Context, event: Event) -> DrawState:
     """A pickup game, and an event with no published draw, get an empty Draw that is not in the session."""
-    draw = await context.session.get(Draw, event.id) if event.draw_published_at else None
+    draw = await context.session.scalar(_SELECT_DRAW, {"event_id": event.id})
     return DrawState(
         draw=draw or create_empty_draw(event.id, get_draw_settings(event)),
         entries=await load_event_entries(context, event.id),
@@ -129,7 +135,7 @@ async def load_draw_state(context: Context, event: Event) -> DrawState:
 
 
 async def get_match_or_raise(context: Context, match_id: UUID) -> Match:
-    match = await context.session.get(Match, match_id)
+    match = await context.session.scalar(_SELECT_MATCH, {"match_id": match_id})
     if match is None:
         raise NotFoundError(f"match_id={match_id} does not exist")
     return match
@@ -137,10 +143,10 @@ async def get_match_or_raise(context: Context, match_id: UUID) -> Match:
 
 async def lock_match(context: Context, match_id: UUID) -> tuple[Event, Match]:
     """Lock the match's event, then read the match, so that it reflects every earlier write."""
-    event_id = await context.session.scalar(_SELECT_EVENT_ID, {"match_id": match_id})
-    if event_id is None:
+    event = await context.session.scalar(_LOCK_MATCH_EVENT, {"match_id": match_id})
+    if event is None:
         raise NotFoundError(f"match_id={match_id} does not exist")
-    return await lock_event(context, event_id), await get_match_or_raise(context, match_id)
+    return event, await get_match_or_raise(context, match_id)
 
 
 def require_active_event(event: Event) -> None:
