@@ -11,7 +11,7 @@ from cutshot.events.models import Event, EventType
 from cutshot.matches.generation import MIN_ENTRY_COUNT, get_max_entry_count
 from cutshot.matches.responses import build_draw_response
 from cutshot.matches.state import load_draw_state
-from cutshot.matches.summary import simulate_draw, summarize_draw
+from cutshot.matches.summary import estimate_format
 
 MAX_CACHED_EVENT_COUNT = 128
 
@@ -32,7 +32,7 @@ async def _serialize_draw(context: Context, event: Event) -> bytes:
     response = build_draw_response(event, state)
     if event.type is not EventType.PICKUP and not response.is_published:
         entry_count = max(MIN_ENTRY_COUNT, min(event.capacity, get_max_entry_count(state.settings)))
-        response.summary = summarize_draw(simulate_draw(state.settings, entry_count))
+        response.summary = (await estimate_format(state.settings, entry_count)).summary
     return response.model_dump_json().encode()
 
 

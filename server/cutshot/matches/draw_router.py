@@ -43,7 +43,7 @@ async def get_draw(
 
 @router.post("/format-summary")
 async def summarize_format(user: CurrentUser, body: FormatSummaryRequest) -> FormatSummaryResponse:
-    return summary.summarize_format(body)
+    return await summary.summarize_format(body)
 
 
 @router.post("/events/{event_id}/draw/preview")

@@ -36,6 +36,9 @@ class _Snapshot(NamedTuple):
     other_shown_values: tuple[object, ...]
 
 
+_Snapshots = dict[UUID, _Snapshot]
+
+
 def _take_snapshot(match: Match) -> _Snapshot:
     other_shown_values = (
         match.side_a,
@@ -68,12 +71,22 @@ async def save_final_ranks(context: Context, state: DrawState) -> None:
 
 
 def _build_rating_result(state: DrawState, match: Match) -> ratings.MatchResult:
-    if match.outcome not in RATED_OUTCOMES or match.winner_side is None or has_guest(match, state.entries):
-        return ratings.MatchResult(match.id, [], [])
-    winner, loser = match.get_side(match.winner_side), match.get_side(match.winner_side.opponent)
-    return ratings.MatchResult(
-        match.id, get_player_ids(winner, state.entries), get_player_ids(loser, state.entries)
-    )
+    if match.outcome in RATED_OUTCOMES and match.winner_side and not has_guest(match, state.entries):
+        winner_ids = get_player_ids(match.get_side(match.winner_side), state.entries)
+        loser_ids = get_player_ids(match.get_side(match.winner_side.opponent), state.entries)
+        # A substitute named before the opponent was known can turn out to be in its lineup.
+        if set(winner_ids).isdisjoint(loser_ids):
+            return ratings.MatchResult(match.id, winner_ids, loser_ids)
+    return ratings.MatchResult(match.id, [], [])
+
+
+async def _rate_matches(
+    context: Context, event: Event, state: DrawState, rescored_matches: Sequence[Match], snapshots: _Snapshots
+) -> None:
+    final_ids = {match.id for match in state.matches if match.status is MatchStatus.FINAL}
+    old_final_ids = {match_id for match_id, old in snapshots.items() if old.status is MatchStatus.FINAL}
+    results = [_build_rating_result(state, match) for match in rescored_matches if match.id in final_ids]
+    await ratings.record_results(context, event.division, event.id, results, list(old_final_ids - final_ids))
 
 
 async def _update_progress(context: Context, event: Event, state: DrawState) -> None:
@@ -91,7 +104,7 @@ async def _update_progress(context: Context, event: Event, state: DrawState) -> 
         await notify_next_entries(context, state)
 
 
-async def _save_matches(context: Context, state: DrawState, snapshots: dict[UUID, _Snapshot]) -> None:
+async def _save_matches(context: Context, state: DrawState, snapshots: _Snapshots) -> None:
     if removed_ids := snapshots.keys() - {match.id for match in state.matches}:
         await context.session.execute(delete(Match).where(Match.id.in_(removed_ids)))
     context.session.add_all(match for match in state.matches if match.id not in snapshots)
@@ -140,27 +153,16 @@ async def edit_draw(
         for match in changed_matches
         if match.id not in snapshots or match.version != snapshots[match.id].version
     ]
+    if changed_matches and not needs_refetch:
+        _publish_changes(context, event, state, changed_matches, rescored_matches)
     if event.status in (EventStatus.OPEN, EventStatus.FULL) and state.has_score:
         event.status = EventStatus.IN_PROGRESS
         needs_refetch = True
-    if changed_matches and not needs_refetch:
-        _publish_changes(context, event, state, changed_matches, rescored_matches)
-    elif needs_refetch:
+    if needs_refetch:
         mark_event_changed(context, event)
     await _save_matches(context, state, snapshots)
+    await _rate_matches(context, event, state, rescored_matches, snapshots)
 
-    final_ids = {match.id for match in state.matches if match.status is MatchStatus.FINAL}
-    await ratings.record_results(
-        context,
-        event.division,
-        event.id,
-        results=[_build_rating_result(state, match) for match in rescored_matches if match.id in final_ids],
-        removed_match_ids=[
-            match_id
-            for match_id, snapshot in snapshots.items()
-            if snapshot.status is MatchStatus.FINAL and match_id not in final_ids
-        ],
-    )
     affected_ids = {entry_id for match in changed_matches for entry_id in match.involved_entry_ids}
     affected_ids.update(
         *(snapshots[match.id].entry_ids for match in changed_matches if match.id in snapshots)

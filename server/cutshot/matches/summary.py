@@ -1,11 +1,13 @@
 """What a format means for the day: match counts, estimated finish and delay."""
 
+import asyncio
 from collections import Counter
 from datetime import timedelta
+from functools import lru_cache
 from uuid import UUID, uuid4
 
 from cutshot.matches.entries import Entry
-from cutshot.matches.estimates import get_pending_matches, update_estimates
+from cutshot.matches.estimates import get_pending_matches, truncate_to_minute, update_estimates
 from cutshot.matches.generation import create_layout, generate_matches
 from cutshot.matches.models import DrawSettings, MatchStatus, Stage
 from cutshot.matches.progression import advance_draw
@@ -28,13 +30,14 @@ def _count_guaranteed_matches(state: DrawState) -> int:
 
 
 def _compute_minutes_behind(state: DrawState) -> int:
-    """Return the delay of the next match to start."""
+    """Return the delay of the next match to start; one that is overdue counts as under way."""
     starts = [
         (match.scheduled_at, match.planned_at)
         for match in get_pending_matches(state)
         if match.status is MatchStatus.SCHEDULED and match.scheduled_at and match.planned_at
     ]
-    scheduled_at, planned_at = min(starts, default=(state.now, state.now))
+    upcoming_starts = [start for start in starts if start[0] >= truncate_to_minute(state.now)]
+    scheduled_at, planned_at = min(upcoming_starts or starts, default=(state.now, state.now))
     return max(0, (scheduled_at - planned_at) // timedelta(minutes=1))
 
 
@@ -70,7 +73,22 @@ def simulate_draw(settings: DrawSettings, entry_count: int) -> DrawState:
     return state
 
 
-def summarize_format(request: FormatSummaryRequest) -> FormatSummaryResponse:
+@lru_cache(maxsize=256)
+def _estimate_format(settings_json: str, entry_count: int) -> FormatSummaryResponse:
+    state = simulate_draw(DrawSettings.model_validate_json(settings_json), entry_count)
+    return FormatSummaryResponse(
+        summary=summarize_draw(state),
+        pool_sizes=[len(pool) for pool in state.layout.pools],
+        dates=state.draw.date_starts if state.is_league else [],
+    )
+
+
+async def estimate_format(settings: DrawSettings, entry_count: int) -> FormatSummaryResponse:
+    # A full league season has thousands of matches, too many to schedule on the event loop.
+    return await asyncio.to_thread(_estimate_format, settings.model_dump_json(), entry_count)
+
+
+async def summarize_format(request: FormatSummaryRequest) -> FormatSummaryResponse:
     settings = DrawSettings(
         format=EventFormat.ROUND_ROBIN if request.recurrence else request.format,
         options=request.draw_options,
@@ -80,9 +98,4 @@ def summarize_format(request: FormatSummaryRequest) -> FormatSummaryResponse:
         court_count=request.court_count,
         is_indoor=False,
     )
-    state = simulate_draw(settings, request.entry_count)
-    return FormatSummaryResponse(
-        summary=summarize_draw(state),
-        pool_sizes=[len(pool) for pool in state.layout.pools],
-        dates=state.draw.date_starts if state.is_league else [],
-    )
+    return await estimate_format(settings, request.entry_count)
