@@ -24,7 +24,10 @@ export function formatMatchTime({ scheduledAt }, timeZone) {
   }
   const day = formatRelativeDay(scheduledAt, timeZone);
   const time = formatTime(scheduledAt, timeZone);
-  return day === 'Today' ? `about ${time}` : `${day}, ${time}`;
+  if (day !== 'Today') {
+    return `${day}, ${time}`;
+  }
+  return new Date(scheduledAt) <= Date.now() ? 'starting soon' : `about ${time}`;
 }
 
 /** Returns the label of a match that is over or is not played, otherwise null. */

@@ -91,7 +91,7 @@ export function usePanZoom(viewport, contentWidth, contentHeight) {
   useAnimatedReaction(
     () => computeRegion(offsetX.get(), offsetY.get(), scale.get(), viewport),
     (current, previous) => {
-      if (JSON.stringify(current) !== JSON.stringify(previous)) {
+      if (JSON.stringify(current) !== JSON.stringify(previous ?? region)) {
         scheduleOnRN(setRegion, current);
       }
     },
