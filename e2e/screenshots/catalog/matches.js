@@ -1,11 +1,5 @@
 import { publishGuestDraw } from '../../support/draws.js';
-
-const RALEIGH_AREA = { lat: 35.77, lng: -78.64, radiusMiles: 100, limit: 50 };
-
-async function findActiveEventId(api, name) {
-  const { items } = await api.get('/api/events', RALEIGH_AREA);
-  return items.find((event) => event.name === name).id;
-}
+import { findDemoEvent } from '../../support/events.js';
 
 /** Completed events are not listed in Discover, so this reads the user's BB rating history. */
 async function findRatedMatch(api, eventName) {
@@ -15,7 +9,7 @@ async function findRatedMatch(api, eventName) {
 }
 
 function linkToActiveEvent(name, tab) {
-  return async (api) => `events/${await findActiveEventId(api, name)}?tab=${tab}`;
+  return async (api) => `events/${(await findDemoEvent(api, name)).id}?tab=${tab}`;
 }
 
 function linkToCompletedEvent(name, tab) {
@@ -23,8 +17,8 @@ function linkToCompletedEvent(name, tab) {
 }
 
 async function linkToLiveMatch(api) {
-  const eventId = await findActiveEventId(api, 'Oak City Sand Open');
-  const { matches } = await api.get(`/api/events/${eventId}/draw`);
+  const event = await findDemoEvent(api, 'Oak City Sand Open');
+  const { matches } = await api.get(`/api/events/${event.id}/draw`);
   return `matches/${matches.find(({ status }) => status === 'live').id}`;
 }
 

@@ -2,34 +2,66 @@ import { View } from 'react-native';
 
 import { makeStyles, useTheme } from '../../theme';
 import { Button } from '../controls/Button';
+import { Touchable } from '../controls/Touchable';
+import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { Row, Stack } from '../layout/Stack';
 import { ContentInsetContext, useSafeBottomInset } from './ContentInsetContext';
 
-export function PriceBar({ caption, captionColor = 'textSecondary', price, unit, action }) {
+function PriceSummary({
+  badge,
+  caption,
+  captionColor = 'textSecondary',
+  price,
+  unit,
+  isExpandable,
+}) {
+  const styles = useStyles();
+
+  return (
+    <Stack gap={null} flex>
+      {badge ? <Row>{badge}</Row> : null}
+      {caption && !badge ? (
+        <Text variant="caption" color={captionColor} numberOfLines={2}>
+          {caption}
+        </Text>
+      ) : null}
+      {price ? (
+        <Row gap="xs" align="baseline">
+          <Text variant="numeral" numberOfLines={1} adjustsFontSizeToFit>
+            {price}
+          </Text>
+          {unit ? (
+            <Text variant="meta" color="textSecondary" numberOfLines={1} style={styles.unit}>
+              {unit}
+            </Text>
+          ) : null}
+          {isExpandable && (
+            <Icon name="chevron-up" size={18} color="textSecondary" style={styles.chevron} />
+          )}
+        </Row>
+      ) : null}
+    </Stack>
+  );
+}
+
+/** `badge` replaces the caption. `summaryAction` makes the caption and price pressable. */
+export function PriceBar({ action, summaryAction, ...summaryProps }) {
   const styles = useStyles();
 
   return (
     <Row style={styles.bar}>
-      <Stack gap={null} flex>
-        {caption ? (
-          <Text variant="caption" color={captionColor} numberOfLines={2}>
-            {caption}
-          </Text>
-        ) : null}
-        {price ? (
-          <Row gap="xs" align="baseline">
-            <Text variant="numeral" numberOfLines={1} adjustsFontSizeToFit>
-              {price}
-            </Text>
-            {unit ? (
-              <Text variant="meta" color="textSecondary" numberOfLines={1} flex>
-                {unit}
-              </Text>
-            ) : null}
-          </Row>
-        ) : null}
-      </Stack>
+      {summaryAction ? (
+        <Touchable
+          label={summaryAction.label}
+          onPress={summaryAction.onPress}
+          style={styles.summaryButton}
+        >
+          <PriceSummary {...summaryProps} isExpandable />
+        </Touchable>
+      ) : (
+        <PriceSummary {...summaryProps} />
+      )}
       {action ? <Button rounded style={styles.action} {...action} /> : null}
     </Row>
   );
@@ -67,5 +99,13 @@ const useStyles = makeStyles(({ colors, radii, shadows, sizes, spacing }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.card,
   },
+  summaryButton: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.touchTarget,
+  },
+  unit: { flexShrink: 1 },
+  chevron: { alignSelf: 'center' },
   action: { maxWidth: '62%' },
 }));

@@ -34,5 +34,6 @@ export default {
   pickup_sides_invalid: 'Pick confirmed players for both sides, with nobody on both.',
   entry_has_played: "That entry has already played, so it can't be replaced.",
   replacement_invalid: 'Choose an entry from the waitlist, or add a walk-up.',
-  replacement_too_late: "It's too late to replace that entry: its place in the draw has moved on.",
+  replacement_too_late:
+    "It's too late to replace that entry: later matches in its part of the draw have started.",
 };
