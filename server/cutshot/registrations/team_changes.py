@@ -7,6 +7,8 @@ from sqlalchemy import select
 from cutshot.context import Context
 from cutshot.events.models import Event
 from cutshot.events.service import lock_event, mark_event_changed
+from cutshot.payments import service as payments
+from cutshot.payments.models import PaymentKind
 from cutshot.registrations.errors import TeamHasRegistrationsError
 from cutshot.registrations.lineups import remove_player
 from cutshot.registrations.models import ACTIVE_STATUSES, Registration
@@ -58,6 +60,7 @@ async def detach_former_member(context: Context, team: Team, user: User) -> None
         if registration.user_id == user.id and captain_ids:
             registration.user_id = captain_ids[0]
             registration.allows_auto_charge = False
+            await payments.release_purchases(context, PaymentKind.EVENT, [registration.id])
         await remove_player(context, event, registration, user)
 
 

@@ -2,6 +2,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Row, Select, and_, func, select
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import aliased
 
 from cutshot.context import Context
@@ -61,7 +62,7 @@ async def get_main_ratings(context: Context, team: Team) -> dict[UUID, MemberRat
         .join(TeamMember, TeamMember.user_id == Rating.user_id)
         .where(TeamMember.team_id == team.id, Rating.match_count > 0)
         .order_by(Rating.user_id, Rating.match_count.desc(), Rating.updated_at.desc())
-        .distinct(Rating.user_id)
+        .ext(distinct_on(Rating.user_id))
     )
     ratings = await context.session.scalars(statement)
     return {rating.user_id: MemberRating.model_validate(rating) for rating in ratings}
