@@ -3,7 +3,7 @@
 from collections.abc import Collection, Iterable
 from uuid import UUID
 
-from sqlalchemy import Select, func, select, union
+from sqlalchemy import Select, func, select
 from sqlalchemy.orm import aliased
 
 from cutshot.context import Context
@@ -85,11 +85,9 @@ async def list_participant_ids(
 ) -> set[UUID]:
     """Return the lineups and payers of the event's registrations that have one of `statuses`."""
     conditions = (Registration.event_id == event_id, Registration.status.in_(statuses))
-    statement = union(
-        select(LineupMember.user_id).join(Registration).where(*conditions),
-        select(Registration.user_id).where(*conditions, Registration.user_id.is_not(None)),
-    )
-    return set(await context.session.scalars(statement))
+    player_ids = select(LineupMember.user_id).join(Registration).where(*conditions)
+    payer_ids = select(Registration.user_id).where(*conditions, Registration.user_id.is_not(None))
+    return set(await context.session.scalars(player_ids.union(payer_ids)))
 
 
 async def list_manager_ids(context: Context, registration: Registration) -> set[UUID]:

@@ -124,7 +124,7 @@ class RegistrationMachine(RuleBasedStateMachine):
         self.advance_time(delay)
 
     @invariant()
-    def check_invariants(self):
+    def check_state(self):
         statement = select(Registration).filter_by(event_id=self.event.id).order_by(Registration.sequence)
         self.registrations = self.run(fetch_all(self.runtime, statement))
         self.event = self.run(reload_event(self.runtime, self.event))
@@ -153,7 +153,7 @@ class RegistrationMachine(RuleBasedStateMachine):
 
     def teardown(self):
         self.advance_time(timedelta(minutes=1))
-        self.check_invariants()
+        self.check_state()
         self.send(self.organizer.post(f"{self.path}/cancel"), allowed_errors=())
         self.advance_time(timedelta(minutes=1))
         assert self.run(self.processor.get_balance_cents()) == 0
