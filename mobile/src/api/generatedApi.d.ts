@@ -175,6 +175,90 @@ export type PayForPurchaseApiArg = {
     purchaseId: string;
     paymentCreate: PaymentCreate;
 };
+export type ListCoachSessionsApiResponse = 
+/** status 200 Successful Response */ PageCoachSessionSummary;
+export type ListCoachSessionsApiArg = {
+    phase: SessionPhase;
+    coachId: string;
+    playerId?: string | null;
+    cursor?: string | null;
+    limit?: number;
+};
+export type BookCoachSessionApiResponse = CoachSessionDetail;
+export type BookCoachSessionApiArg = {
+    coachSessionCreate: CoachSessionCreate;
+};
+export type GetCoachSessionApiResponse = CoachSessionDetail;
+export type GetCoachSessionApiArg = {
+    sessionId: string;
+};
+export type AcceptCoachSessionApiResponse = 
+/** status 200 Successful Response */ CoachSessionDetail;
+export type AcceptCoachSessionApiArg = {
+    sessionId: string;
+};
+export type CancelCoachSessionApiResponse = 
+/** status 200 Successful Response */ CoachSessionDetail;
+export type CancelCoachSessionApiArg = {
+    sessionId: string;
+};
+export type RecordSessionPaymentApiResponse = 
+/** status 200 Successful Response */ CoachSessionDetail;
+export type RecordSessionPaymentApiArg = {
+    sessionId: string;
+    sessionPaymentUpdate: SessionPaymentUpdate;
+};
+export type SaveProgressNoteApiResponse = CoachSessionDetail;
+export type SaveProgressNoteApiArg = {
+    sessionId: string;
+    progressNoteUpdate: ProgressNoteUpdate;
+};
+export type ListCoachesApiResponse = PageCoachSummary;
+export type ListCoachesApiArg = {
+    surface?: Surface | null;
+    speciality?: Speciality | null;
+    maxPriceCents?: number | null;
+    offersTrial?: boolean;
+    cursor?: string | null;
+    limit?: number;
+};
+export type GetCoachApiResponse = CoachProfile;
+export type GetCoachApiArg = {
+    coachId: string;
+};
+export type ListCoachSlotsApiResponse = CoachSlots;
+export type ListCoachSlotsApiArg = {
+    coachId: string;
+    durationMinutes: SessionDuration;
+};
+export type GetProgressApiResponse = CoachProgress;
+export type GetProgressApiArg = {
+    coachId: string;
+    playerId: string;
+};
+export type ListProgressNotesApiResponse = 
+/** status 200 Successful Response */ PageProgressNoteResponse;
+export type ListProgressNotesApiArg = {
+    coachId: string;
+    playerId: string;
+    cursor?: string | null;
+    limit?: number;
+};
+export type GetCoachHubApiResponse = CoachHub;
+export type GetCoachHubApiArg = void;
+export type SaveCoachProfileApiResponse = unknown;
+export type SaveCoachProfileApiArg = {
+    coachUpdate: CoachUpdate;
+};
+export type SaveCoachAvailabilityApiResponse = unknown;
+export type SaveCoachAvailabilityApiArg = {
+    coachAvailability: CoachAvailability;
+};
+export type ListCoachPlayersApiResponse = PageCoachPlayer;
+export type ListCoachPlayersApiArg = {
+    cursor?: string | null;
+    limit?: number;
+};
 export type ListCourtsApiResponse = PageCourtResponse;
 export type ListCourtsApiArg = {
     cursor?: string | null;
@@ -1003,6 +1087,190 @@ export type PaymentCreate = {
     savedCardId?: string | null;
     savesCard?: boolean;
 };
+export type CoachSessionStatus = 'pending_payment' | 'requested' | 'confirmed' | 'completed' | 'cancelled';
+export type PaymentMode = 'in_app' | 'in_person';
+export type SessionPaymentStatus = 'not_charged' | 'unpaid' | 'paid' | 'refunded';
+export type SessionCancellationCause = 'player' | 'coach' | 'declined' | 'unanswered' | 'payment_overdue';
+export type CoachSessionSummary = {
+    id: string;
+    startAt: string;
+    endAt: string;
+    timeZone: string;
+    locationName: string;
+    isTrial: boolean;
+    status: CoachSessionStatus;
+    amountCents: number;
+    paymentMode: PaymentMode;
+    paymentStatus: SessionPaymentStatus;
+    paymentDueAt: string | null;
+    responseDueAt: string | null;
+    cancellationCause: SessionCancellationCause | null;
+    coach: UserSummary;
+    player: UserSummary;
+    hasNote: boolean;
+};
+export type PageCoachSessionSummary = {
+    items: CoachSessionSummary[];
+    nextCursor: string | null;
+};
+export type SessionPhase = 'requested' | 'confirmed' | 'active' | 'past';
+export type SkillScores = {
+    serve: number;
+    passing: number;
+    setting: number;
+    attack: number;
+    block: number;
+    defense: number;
+};
+export type ProgressNoteResponse = {
+    sessionId: string;
+    sessionStartAt: string;
+    text: string;
+    skills: SkillScores;
+};
+export type CoachSessionDetail = {
+    id: string;
+    startAt: string;
+    endAt: string;
+    timeZone: string;
+    locationName: string;
+    isTrial: boolean;
+    status: CoachSessionStatus;
+    amountCents: number;
+    paymentMode: PaymentMode;
+    paymentStatus: SessionPaymentStatus;
+    paymentDueAt: string | null;
+    responseDueAt: string | null;
+    cancellationCause: SessionCancellationCause | null;
+    coach: UserSummary;
+    player: UserSummary;
+    hasNote: boolean;
+    note: ProgressNoteResponse | null;
+    isCancellable: boolean;
+    refundDeadline: string;
+    refundableCents: number;
+};
+export type SessionDuration = 30 | 60 | 90;
+export type CoachSessionCreate = {
+    coachId: string;
+    startAt: string;
+    durationMinutes: SessionDuration;
+};
+export type SessionPaymentUpdate = {
+    isPaid: boolean;
+};
+export type ProgressNoteUpdate = {
+    text: string;
+    skills: SkillScores;
+};
+export type Speciality = 'serving' | 'passing' | 'setting' | 'attacking' | 'blocking' | 'defense' | 'shot_selection' | 'strategy' | 'beginners' | 'juniors';
+export type CoachSummary = {
+    certification: string;
+    bio: string;
+    specialities: Speciality[];
+    surfaces: Surface[];
+    locationName: string;
+    pricePerHourCents: number;
+    paymentMode: PaymentMode;
+    offersTrial: boolean;
+    city: CityResponse;
+    timeZone: string;
+    isCertified: boolean;
+    user: UserSummary;
+    nextFreeAt: string | null;
+};
+export type PageCoachSummary = {
+    items: CoachSummary[];
+    nextCursor: string | null;
+};
+export type CoachProfile = {
+    certification: string;
+    bio: string;
+    specialities: Speciality[];
+    surfaces: Surface[];
+    locationName: string;
+    pricePerHourCents: number;
+    paymentMode: PaymentMode;
+    offersTrial: boolean;
+    city: CityResponse;
+    timeZone: string;
+    isCertified: boolean;
+    user: UserSummary;
+    nextFreeAt: string | null;
+    isBookable: boolean;
+    isTrialAvailable: boolean;
+};
+export type CoachSlotDay = {
+    date: string;
+    isOpen: boolean;
+    startTimes: string[];
+};
+export type CoachSlots = {
+    timeZone: string;
+    amountCents: number;
+    days: CoachSlotDay[];
+};
+export type CoachProgress = {
+    coach: UserSummary;
+    player: UserSummary;
+    noteCount: number;
+    firstNote: ProgressNoteResponse | null;
+    recentNotes: ProgressNoteResponse[];
+};
+export type PageProgressNoteResponse = {
+    items: ProgressNoteResponse[];
+    nextCursor: string | null;
+};
+export type WeeklyWindow = {
+    weekday: number;
+    startMinute: number;
+    endMinute: number;
+};
+export type CoachAvailability = {
+    windows: WeeklyWindow[];
+    blockedDates: string[];
+};
+export type OwnCoachProfile = {
+    certification: string;
+    bio: string;
+    specialities: Speciality[];
+    surfaces: Surface[];
+    locationName: string;
+    pricePerHourCents: number;
+    paymentMode: PaymentMode;
+    offersTrial: boolean;
+    city: CityResponse;
+    timeZone: string;
+    isCertified: boolean;
+    availability: CoachAvailability;
+};
+export type CoachHub = {
+    profile: OwnCoachProfile | null;
+    requestCount: number;
+    upcomingCount: number;
+    playerCount: number;
+    earnedCents: number;
+};
+export type CoachUpdate = {
+    certification: string;
+    bio: string;
+    specialities: Speciality[];
+    surfaces: Surface[];
+    locationName: string;
+    pricePerHourCents: number;
+    paymentMode: PaymentMode;
+    offersTrial: boolean;
+    cityId: number;
+};
+export type CoachPlayer = {
+    user: UserSummary;
+    completedCount: number;
+    nextSessionAt: string | null;
+};
+export type PageCoachPlayer = {
+    items: CoachPlayer[];
+    nextCursor: string | null;
+};
 export type PageCourtResponse = {
     items: CourtResponse[];
     nextCursor: string | null;
@@ -1045,7 +1313,6 @@ export type Recurrence = {
     weekCount?: number;
 };
 export type EventFormat = 'single_elimination' | 'double_elimination' | 'pool_play' | 'round_robin';
-export type PaymentMode = 'in_app' | 'in_person';
 export type EventSummary = {
     id: string;
     type: EventType;
@@ -1827,4 +2094,4 @@ export type RoleRequestCreate = {
     role: 'organizer' | 'coach';
     note?: string;
 };
-export declare const useCheckAccountDeletionQuery: any, useGetCurrentUserQuery: any, useDeleteAccountMutation: any, useGetContactQuery: any, useCountReviewItemsQuery: any, useListReviewItemsQuery: any, useDecideReviewItemMutation: any, useGetUpcomingAgendaQuery: any, useListPastAgendaItemsQuery: any, useAddEventCountsMutation: any, useListEventCountsQuery: any, useSendSignInEmailMutation: any, useSignInWithCodeMutation: any, useSignInWithLinkMutation: any, useSignInWithProviderMutation: any, useSignOutMutation: any, useListCourtIdsFreeTodayQuery: any, useGetCourtAvailabilityQuery: any, useListCourtSlotsQuery: any, useUpdateSlotAlertMutation: any, useCreateBookingMutation: any, useGetBookingQuery: any, useCancelBookingMutation: any, useRefundBookingMutation: any, useUpdateCourtMutation: any, useGetCourtQuery: any, useListCourtBookingsQuery: any, useListCourtBlocksQuery: any, useCreateCourtBlockMutation: any, useDeleteCourtBlockMutation: any, useListThreadsQuery: any, useOpenThreadMutation: any, useGetUnreadMessageCountQuery: any, useGetThreadQuery: any, useListMessagesQuery: any, useBlockPeerMutation: any, useReportPeerMutation: any, useListBlockedUsersQuery: any, useUnblockUserMutation: any, useGetCheckoutQuery: any, usePayForPurchaseMutation: any, useListCourtsQuery: any, useCreateCourtMutation: any, useListRetiredCourtsQuery: any, useAddCourtPhotoMutation: any, useRemoveCourtPhotoMutation: any, useSuggestCourtCorrectionMutation: any, useListEventsQuery: any, useCreateEventMutation: any, useListCourtEventsQuery: any, useGetEventQuery: any, useDeleteDraftEventMutation: any, useUpdateEventMutation: any, usePublishEventMutation: any, useFollowEventMutation: any, useUnfollowEventMutation: any, useListAnnouncementsQuery: any, useCreateAnnouncementMutation: any, useGetDrawQuery: any, usePublishDrawMutation: any, useSummarizeFormatQuery: any, usePreviewDrawQuery: any, useUpdatePoolsMutation: any, useGetPlayoffSeedingQuery: any, usePublishPlayoffMutation: any, useWithdrawEntryMutation: any, useReplaceEntryMutation: any, useGetMatchQuery: any, useAddPointsMutation: any, useSaveSetMutation: any, useDeleteLastSetMutation: any, useSubmitResultMutation: any, useUpdateMatchLineupMutation: any, useRecordPickupMatchMutation: any, useDeletePickupMatchMutation: any, useGetUpNextQuery: any, useGetTeamRecordQuery: any, useMoveMatchMutation: any, useDelayScheduleMutation: any, useUpdateCourtCountMutation: any, useSkipLeagueDateMutation: any, usePostponeLeagueDateMutation: any, useListNotificationsQuery: any, useCountUnreadNotificationsQuery: any, useMarkNotificationsReadMutation: any, useListNotificationTogglesQuery: any, useUpdateNotificationToggleMutation: any, useRegisterDeviceTokenMutation: any, useListOrganizedEventsQuery: any, useCancelEventMutation: any, useCompleteEventMutation: any, useGetPaymentAvailabilityQuery: any, useListPaymentsQuery: any, useListSavedCardsQuery: any, useSaveCardMutation: any, useSetDefaultCardMutation: any, useRemoveSavedCardMutation: any, useGetPayoutOverviewQuery: any, useListPayoutStatementsQuery: any, useStartPayoutOnboardingMutation: any, useGetLeaderboardQuery: any, useGetPlayerRatingsQuery: any, useListRatingHistoryQuery: any, useListRegistrationsQuery: any, useCreateRegistrationMutation: any, useGetRegistrationSummaryQuery: any, useAddGuestRegistrationsMutation: any, useCreateRegistrationExportMutation: any, useApproveRegistrationMutation: any, useRefundRegistrationMutation: any, useMoveRegistrationToWaitlistMutation: any, useReleaseRegistrationMutation: any, useUpdateAttendanceMutation: any, useListEntriesQuery: any, useListTeamEventsQuery: any, useGetViewerRegistrationQuery: any, useCancelRegistrationMutation: any, useUpdateRegistrationLineupMutation: any, useLeaveLineupMutation: any, useUpdateAutoChargeMutation: any, useListFreeAgentsQuery: any, useJoinFreeAgentsMutation: any, useLeaveFreeAgentsMutation: any, useInviteFreeAgentMutation: any, useListTeamsQuery: any, useCreateTeamMutation: any, useGetTeamPreviewQuery: any, useJoinTeamMutation: any, useGetTeamQuery: any, useRenameTeamMutation: any, useDisbandTeamMutation: any, useResetShareCodeMutation: any, useInviteTeamMemberMutation: any, useAcceptTeamInvitationMutation: any, useUpdateTeamMemberMutation: any, useRemoveTeamMemberMutation: any, useUpdateProfileMutation: any, useUpdateProfilePhotoMutation: any, useRemoveProfilePhotoMutation: any, useRequestRoleMutation: any, useSearchCitiesQuery: any;
+export declare const useCheckAccountDeletionQuery: any, useGetCurrentUserQuery: any, useDeleteAccountMutation: any, useGetContactQuery: any, useCountReviewItemsQuery: any, useListReviewItemsQuery: any, useDecideReviewItemMutation: any, useGetUpcomingAgendaQuery: any, useListPastAgendaItemsQuery: any, useAddEventCountsMutation: any, useListEventCountsQuery: any, useSendSignInEmailMutation: any, useSignInWithCodeMutation: any, useSignInWithLinkMutation: any, useSignInWithProviderMutation: any, useSignOutMutation: any, useListCourtIdsFreeTodayQuery: any, useGetCourtAvailabilityQuery: any, useListCourtSlotsQuery: any, useUpdateSlotAlertMutation: any, useCreateBookingMutation: any, useGetBookingQuery: any, useCancelBookingMutation: any, useRefundBookingMutation: any, useUpdateCourtMutation: any, useGetCourtQuery: any, useListCourtBookingsQuery: any, useListCourtBlocksQuery: any, useCreateCourtBlockMutation: any, useDeleteCourtBlockMutation: any, useListThreadsQuery: any, useOpenThreadMutation: any, useGetUnreadMessageCountQuery: any, useGetThreadQuery: any, useListMessagesQuery: any, useBlockPeerMutation: any, useReportPeerMutation: any, useListBlockedUsersQuery: any, useUnblockUserMutation: any, useGetCheckoutQuery: any, usePayForPurchaseMutation: any, useListCoachSessionsQuery: any, useBookCoachSessionMutation: any, useGetCoachSessionQuery: any, useAcceptCoachSessionMutation: any, useCancelCoachSessionMutation: any, useRecordSessionPaymentMutation: any, useSaveProgressNoteMutation: any, useListCoachesQuery: any, useGetCoachQuery: any, useListCoachSlotsQuery: any, useGetProgressQuery: any, useListProgressNotesQuery: any, useGetCoachHubQuery: any, useSaveCoachProfileMutation: any, useSaveCoachAvailabilityMutation: any, useListCoachPlayersQuery: any, useListCourtsQuery: any, useCreateCourtMutation: any, useListRetiredCourtsQuery: any, useAddCourtPhotoMutation: any, useRemoveCourtPhotoMutation: any, useSuggestCourtCorrectionMutation: any, useListEventsQuery: any, useCreateEventMutation: any, useListCourtEventsQuery: any, useGetEventQuery: any, useDeleteDraftEventMutation: any, useUpdateEventMutation: any, usePublishEventMutation: any, useFollowEventMutation: any, useUnfollowEventMutation: any, useListAnnouncementsQuery: any, useCreateAnnouncementMutation: any, useGetDrawQuery: any, usePublishDrawMutation: any, useSummarizeFormatQuery: any, usePreviewDrawQuery: any, useUpdatePoolsMutation: any, useGetPlayoffSeedingQuery: any, usePublishPlayoffMutation: any, useWithdrawEntryMutation: any, useReplaceEntryMutation: any, useGetMatchQuery: any, useAddPointsMutation: any, useSaveSetMutation: any, useDeleteLastSetMutation: any, useSubmitResultMutation: any, useUpdateMatchLineupMutation: any, useRecordPickupMatchMutation: any, useDeletePickupMatchMutation: any, useGetUpNextQuery: any, useGetTeamRecordQuery: any, useMoveMatchMutation: any, useDelayScheduleMutation: any, useUpdateCourtCountMutation: any, useSkipLeagueDateMutation: any, usePostponeLeagueDateMutation: any, useListNotificationsQuery: any, useCountUnreadNotificationsQuery: any, useMarkNotificationsReadMutation: any, useListNotificationTogglesQuery: any, useUpdateNotificationToggleMutation: any, useRegisterDeviceTokenMutation: any, useListOrganizedEventsQuery: any, useCancelEventMutation: any, useCompleteEventMutation: any, useGetPaymentAvailabilityQuery: any, useListPaymentsQuery: any, useListSavedCardsQuery: any, useSaveCardMutation: any, useSetDefaultCardMutation: any, useRemoveSavedCardMutation: any, useGetPayoutOverviewQuery: any, useListPayoutStatementsQuery: any, useStartPayoutOnboardingMutation: any, useGetLeaderboardQuery: any, useGetPlayerRatingsQuery: any, useListRatingHistoryQuery: any, useListRegistrationsQuery: any, useCreateRegistrationMutation: any, useGetRegistrationSummaryQuery: any, useAddGuestRegistrationsMutation: any, useCreateRegistrationExportMutation: any, useApproveRegistrationMutation: any, useRefundRegistrationMutation: any, useMoveRegistrationToWaitlistMutation: any, useReleaseRegistrationMutation: any, useUpdateAttendanceMutation: any, useListEntriesQuery: any, useListTeamEventsQuery: any, useGetViewerRegistrationQuery: any, useCancelRegistrationMutation: any, useUpdateRegistrationLineupMutation: any, useLeaveLineupMutation: any, useUpdateAutoChargeMutation: any, useListFreeAgentsQuery: any, useJoinFreeAgentsMutation: any, useLeaveFreeAgentsMutation: any, useInviteFreeAgentMutation: any, useListTeamsQuery: any, useCreateTeamMutation: any, useGetTeamPreviewQuery: any, useJoinTeamMutation: any, useGetTeamQuery: any, useRenameTeamMutation: any, useDisbandTeamMutation: any, useResetShareCodeMutation: any, useInviteTeamMemberMutation: any, useAcceptTeamInvitationMutation: any, useUpdateTeamMemberMutation: any, useRemoveTeamMemberMutation: any, useUpdateProfileMutation: any, useUpdateProfilePhotoMutation: any, useRemoveProfilePhotoMutation: any, useRequestRoleMutation: any, useSearchCitiesQuery: any;

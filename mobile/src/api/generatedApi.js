@@ -319,6 +319,134 @@ const injectedRtkApi = api
                 'coaches',
             ],
         }),
+        listCoachSessions: build.query({
+            query: (queryArg) => ({
+                url: `/api/coach-sessions`,
+                params: {
+                    phase: queryArg.phase,
+                    coachId: queryArg.coachId,
+                    playerId: queryArg.playerId,
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ['sessions'],
+        }),
+        bookCoachSession: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/coach-sessions`,
+                method: 'POST',
+                body: queryArg.coachSessionCreate,
+            }),
+            invalidatesTags: ['sessions', 'coaches', 'agenda', 'payments', 'payouts'],
+        }),
+        getCoachSession: build.query({
+            query: (queryArg) => ({
+                url: `/api/coach-sessions/${encodeURIComponent(String(queryArg.sessionId))}`,
+            }),
+            providesTags: ['sessions'],
+        }),
+        acceptCoachSession: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/coach-sessions/${encodeURIComponent(String(queryArg.sessionId))}/accept`,
+                method: 'POST',
+            }),
+            invalidatesTags: ['sessions', 'coaches', 'agenda', 'payments', 'payouts'],
+        }),
+        cancelCoachSession: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/coach-sessions/${encodeURIComponent(String(queryArg.sessionId))}/cancel`,
+                method: 'POST',
+            }),
+            invalidatesTags: ['sessions', 'coaches', 'agenda', 'payments', 'payouts'],
+        }),
+        recordSessionPayment: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/coach-sessions/${encodeURIComponent(String(queryArg.sessionId))}/payment`,
+                method: 'PUT',
+                body: queryArg.sessionPaymentUpdate,
+            }),
+            invalidatesTags: ['sessions', 'coaches'],
+        }),
+        saveProgressNote: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/coach-sessions/${encodeURIComponent(String(queryArg.sessionId))}/note`,
+                method: 'PUT',
+                body: queryArg.progressNoteUpdate,
+            }),
+            invalidatesTags: ['sessions'],
+        }),
+        listCoaches: build.query({
+            query: (queryArg) => ({
+                url: `/api/coaches`,
+                params: {
+                    surface: queryArg.surface,
+                    speciality: queryArg.speciality,
+                    maxPriceCents: queryArg.maxPriceCents,
+                    offersTrial: queryArg.offersTrial,
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ['coaches'],
+        }),
+        getCoach: build.query({
+            query: (queryArg) => ({
+                url: `/api/coaches/${encodeURIComponent(String(queryArg.coachId))}`,
+            }),
+            providesTags: ['coaches'],
+        }),
+        listCoachSlots: build.query({
+            query: (queryArg) => ({
+                url: `/api/coaches/${encodeURIComponent(String(queryArg.coachId))}/slots`,
+                params: {
+                    durationMinutes: queryArg.durationMinutes,
+                },
+            }),
+            providesTags: ['coaches'],
+        }),
+        getProgress: build.query({
+            query: (queryArg) => ({
+                url: `/api/coaches/${encodeURIComponent(String(queryArg.coachId))}/players/${encodeURIComponent(String(queryArg.playerId))}/progress`,
+            }),
+            providesTags: ['sessions'],
+        }),
+        listProgressNotes: build.query({
+            query: (queryArg) => ({
+                url: `/api/coaches/${encodeURIComponent(String(queryArg.coachId))}/players/${encodeURIComponent(String(queryArg.playerId))}/notes`,
+                params: {
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ['sessions'],
+        }),
+        getCoachHub: build.query({
+            query: () => ({ url: `/api/me/coach` }),
+            providesTags: ['coaches'],
+        }),
+        saveCoachProfile: build.mutation({
+            query: (queryArg) => ({ url: `/api/me/coach`, method: 'PUT', body: queryArg.coachUpdate }),
+            invalidatesTags: ['coaches', 'me', 'admin'],
+        }),
+        saveCoachAvailability: build.mutation({
+            query: (queryArg) => ({
+                url: `/api/me/coach/availability`,
+                method: 'PUT',
+                body: queryArg.coachAvailability,
+            }),
+            invalidatesTags: ['coaches'],
+        }),
+        listCoachPlayers: build.query({
+            query: (queryArg) => ({
+                url: `/api/me/coach/players`,
+                params: {
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ['sessions'],
+        }),
         listCourts: build.query({
             query: (queryArg) => ({
                 url: `/api/courts`,
@@ -1083,4 +1211,4 @@ const injectedRtkApi = api
     overrideExisting: false,
 });
 export { injectedRtkApi as api };
-export const { useCheckAccountDeletionQuery, useGetCurrentUserQuery, useDeleteAccountMutation, useGetContactQuery, useCountReviewItemsQuery, useListReviewItemsQuery, useDecideReviewItemMutation, useGetUpcomingAgendaQuery, useListPastAgendaItemsQuery, useAddEventCountsMutation, useListEventCountsQuery, useSendSignInEmailMutation, useSignInWithCodeMutation, useSignInWithLinkMutation, useSignInWithProviderMutation, useSignOutMutation, useListCourtIdsFreeTodayQuery, useGetCourtAvailabilityQuery, useListCourtSlotsQuery, useUpdateSlotAlertMutation, useCreateBookingMutation, useGetBookingQuery, useCancelBookingMutation, useRefundBookingMutation, useUpdateCourtMutation, useGetCourtQuery, useListCourtBookingsQuery, useListCourtBlocksQuery, useCreateCourtBlockMutation, useDeleteCourtBlockMutation, useListThreadsQuery, useOpenThreadMutation, useGetUnreadMessageCountQuery, useGetThreadQuery, useListMessagesQuery, useBlockPeerMutation, useReportPeerMutation, useListBlockedUsersQuery, useUnblockUserMutation, useGetCheckoutQuery, usePayForPurchaseMutation, useListCourtsQuery, useCreateCourtMutation, useListRetiredCourtsQuery, useAddCourtPhotoMutation, useRemoveCourtPhotoMutation, useSuggestCourtCorrectionMutation, useListEventsQuery, useCreateEventMutation, useListCourtEventsQuery, useGetEventQuery, useDeleteDraftEventMutation, useUpdateEventMutation, usePublishEventMutation, useFollowEventMutation, useUnfollowEventMutation, useListAnnouncementsQuery, useCreateAnnouncementMutation, useGetDrawQuery, usePublishDrawMutation, useSummarizeFormatQuery, usePreviewDrawQuery, useUpdatePoolsMutation, useGetPlayoffSeedingQuery, usePublishPlayoffMutation, useWithdrawEntryMutation, useReplaceEntryMutation, useGetMatchQuery, useAddPointsMutation, useSaveSetMutation, useDeleteLastSetMutation, useSubmitResultMutation, useUpdateMatchLineupMutation, useRecordPickupMatchMutation, useDeletePickupMatchMutation, useGetUpNextQuery, useGetTeamRecordQuery, useMoveMatchMutation, useDelayScheduleMutation, useUpdateCourtCountMutation, useSkipLeagueDateMutation, usePostponeLeagueDateMutation, useListNotificationsQuery, useCountUnreadNotificationsQuery, useMarkNotificationsReadMutation, useListNotificationTogglesQuery, useUpdateNotificationToggleMutation, useRegisterDeviceTokenMutation, useListOrganizedEventsQuery, useCancelEventMutation, useCompleteEventMutation, useGetPaymentAvailabilityQuery, useListPaymentsQuery, useListSavedCardsQuery, useSaveCardMutation, useSetDefaultCardMutation, useRemoveSavedCardMutation, useGetPayoutOverviewQuery, useListPayoutStatementsQuery, useStartPayoutOnboardingMutation, useGetLeaderboardQuery, useGetPlayerRatingsQuery, useListRatingHistoryQuery, useListRegistrationsQuery, useCreateRegistrationMutation, useGetRegistrationSummaryQuery, useAddGuestRegistrationsMutation, useCreateRegistrationExportMutation, useApproveRegistrationMutation, useRefundRegistrationMutation, useMoveRegistrationToWaitlistMutation, useReleaseRegistrationMutation, useUpdateAttendanceMutation, useListEntriesQuery, useListTeamEventsQuery, useGetViewerRegistrationQuery, useCancelRegistrationMutation, useUpdateRegistrationLineupMutation, useLeaveLineupMutation, useUpdateAutoChargeMutation, useListFreeAgentsQuery, useJoinFreeAgentsMutation, useLeaveFreeAgentsMutation, useInviteFreeAgentMutation, useListTeamsQuery, useCreateTeamMutation, useGetTeamPreviewQuery, useJoinTeamMutation, useGetTeamQuery, useRenameTeamMutation, useDisbandTeamMutation, useResetShareCodeMutation, useInviteTeamMemberMutation, useAcceptTeamInvitationMutation, useUpdateTeamMemberMutation, useRemoveTeamMemberMutation, useUpdateProfileMutation, useUpdateProfilePhotoMutation, useRemoveProfilePhotoMutation, useRequestRoleMutation, useSearchCitiesQuery, } = injectedRtkApi;
+export const { useCheckAccountDeletionQuery, useGetCurrentUserQuery, useDeleteAccountMutation, useGetContactQuery, useCountReviewItemsQuery, useListReviewItemsQuery, useDecideReviewItemMutation, useGetUpcomingAgendaQuery, useListPastAgendaItemsQuery, useAddEventCountsMutation, useListEventCountsQuery, useSendSignInEmailMutation, useSignInWithCodeMutation, useSignInWithLinkMutation, useSignInWithProviderMutation, useSignOutMutation, useListCourtIdsFreeTodayQuery, useGetCourtAvailabilityQuery, useListCourtSlotsQuery, useUpdateSlotAlertMutation, useCreateBookingMutation, useGetBookingQuery, useCancelBookingMutation, useRefundBookingMutation, useUpdateCourtMutation, useGetCourtQuery, useListCourtBookingsQuery, useListCourtBlocksQuery, useCreateCourtBlockMutation, useDeleteCourtBlockMutation, useListThreadsQuery, useOpenThreadMutation, useGetUnreadMessageCountQuery, useGetThreadQuery, useListMessagesQuery, useBlockPeerMutation, useReportPeerMutation, useListBlockedUsersQuery, useUnblockUserMutation, useGetCheckoutQuery, usePayForPurchaseMutation, useListCoachSessionsQuery, useBookCoachSessionMutation, useGetCoachSessionQuery, useAcceptCoachSessionMutation, useCancelCoachSessionMutation, useRecordSessionPaymentMutation, useSaveProgressNoteMutation, useListCoachesQuery, useGetCoachQuery, useListCoachSlotsQuery, useGetProgressQuery, useListProgressNotesQuery, useGetCoachHubQuery, useSaveCoachProfileMutation, useSaveCoachAvailabilityMutation, useListCoachPlayersQuery, useListCourtsQuery, useCreateCourtMutation, useListRetiredCourtsQuery, useAddCourtPhotoMutation, useRemoveCourtPhotoMutation, useSuggestCourtCorrectionMutation, useListEventsQuery, useCreateEventMutation, useListCourtEventsQuery, useGetEventQuery, useDeleteDraftEventMutation, useUpdateEventMutation, usePublishEventMutation, useFollowEventMutation, useUnfollowEventMutation, useListAnnouncementsQuery, useCreateAnnouncementMutation, useGetDrawQuery, usePublishDrawMutation, useSummarizeFormatQuery, usePreviewDrawQuery, useUpdatePoolsMutation, useGetPlayoffSeedingQuery, usePublishPlayoffMutation, useWithdrawEntryMutation, useReplaceEntryMutation, useGetMatchQuery, useAddPointsMutation, useSaveSetMutation, useDeleteLastSetMutation, useSubmitResultMutation, useUpdateMatchLineupMutation, useRecordPickupMatchMutation, useDeletePickupMatchMutation, useGetUpNextQuery, useGetTeamRecordQuery, useMoveMatchMutation, useDelayScheduleMutation, useUpdateCourtCountMutation, useSkipLeagueDateMutation, usePostponeLeagueDateMutation, useListNotificationsQuery, useCountUnreadNotificationsQuery, useMarkNotificationsReadMutation, useListNotificationTogglesQuery, useUpdateNotificationToggleMutation, useRegisterDeviceTokenMutation, useListOrganizedEventsQuery, useCancelEventMutation, useCompleteEventMutation, useGetPaymentAvailabilityQuery, useListPaymentsQuery, useListSavedCardsQuery, useSaveCardMutation, useSetDefaultCardMutation, useRemoveSavedCardMutation, useGetPayoutOverviewQuery, useListPayoutStatementsQuery, useStartPayoutOnboardingMutation, useGetLeaderboardQuery, useGetPlayerRatingsQuery, useListRatingHistoryQuery, useListRegistrationsQuery, useCreateRegistrationMutation, useGetRegistrationSummaryQuery, useAddGuestRegistrationsMutation, useCreateRegistrationExportMutation, useApproveRegistrationMutation, useRefundRegistrationMutation, useMoveRegistrationToWaitlistMutation, useReleaseRegistrationMutation, useUpdateAttendanceMutation, useListEntriesQuery, useListTeamEventsQuery, useGetViewerRegistrationQuery, useCancelRegistrationMutation, useUpdateRegistrationLineupMutation, useLeaveLineupMutation, useUpdateAutoChargeMutation, useListFreeAgentsQuery, useJoinFreeAgentsMutation, useLeaveFreeAgentsMutation, useInviteFreeAgentMutation, useListTeamsQuery, useCreateTeamMutation, useGetTeamPreviewQuery, useJoinTeamMutation, useGetTeamQuery, useRenameTeamMutation, useDisbandTeamMutation, useResetShareCodeMutation, useInviteTeamMemberMutation, useAcceptTeamInvitationMutation, useUpdateTeamMemberMutation, useRemoveTeamMemberMutation, useUpdateProfileMutation, useUpdateProfilePhotoMutation, useRemoveProfilePhotoMutation, useRequestRoleMutation, useSearchCitiesQuery, } = injectedRtkApi;

@@ -10,6 +10,7 @@ from sqlalchemy.orm import aliased
 from cutshot.chat.models import Block, ChatThread, Message
 from cutshot.chat.schemas import MessageResponse, ThreadCreate, ThreadResponse
 from cutshot.coaching.models import Coach
+from cutshot.coaching.sessions import has_requested_session
 from cutshot.context import Context
 from cutshot.core.errors import ForbiddenError, NotFoundError
 from cutshot.core.pagination import Page, PageRequest, fetch_page
@@ -94,6 +95,8 @@ async def can_start_thread(context: Context, user_id: UUID, request: ThreadCreat
     coach = await context.session.get(Coach, request.coach_id)
     if coach is None or request.coach_id == request.player_id:
         return False
+    if user_id == request.coach_id:
+        return await has_requested_session(context, request.coach_id, request.player_id)
     return user_id == request.player_id and coach.is_certified
 
 

@@ -4,6 +4,7 @@ from typing import Protocol, runtime_checkable
 from uuid import UUID
 
 from cutshot.bookings import purchases as booking_purchases
+from cutshot.coaching import purchases as coaching_purchases
 from cutshot.context import Context
 from cutshot.payments.models import PaymentKind
 from cutshot.payments.purchases import Purchase
@@ -27,8 +28,6 @@ class AutomaticChargeHandler(Protocol):
 
 PURCHASE_HANDLERS: dict[PaymentKind, PurchaseHandler] = {
     PaymentKind.EVENT: registration_purchases,
-    #
     PaymentKind.COURT: booking_purchases,
-    #
-    # PaymentKind.COACHING
+    PaymentKind.COACHING: coaching_purchases,
 }

@@ -69,8 +69,8 @@ def list_open_periods(availability: CoachAvailability, day: date, time_zone: str
         # Adding to a zoned datetime is wall-clock arithmetic, so daylight saving does not move a window.
         start_at = (midnight + timedelta(minutes=window.start_minute)).astimezone(UTC)
         end_at = (midnight + timedelta(minutes=window.end_minute)).astimezone(UTC)
-        if periods and periods[-1].end_at >= start_at:
-            start_at = periods.pop().start_at
+        if periods and periods[-1].end >= start_at:
+            start_at = periods.pop().start
         periods.append(Period(start_at, end_at))
     return periods
 
@@ -79,12 +79,12 @@ def iterate_slots(
     availability: CoachAvailability, day: date, time_zone: str, duration: timedelta, now: datetime
 ) -> Iterator[Period]:
     for period in list_open_periods(availability, day, time_zone):
-        start_at = period.start_at
-        while start_at + duration <= period.end_at:
+        start_at = period.start
+        while start_at + duration <= period.end:
             if start_at >= now + MINIMUM_NOTICE:
                 yield Period(start_at, start_at + duration)
             start_at += timedelta(minutes=SLOT_STEP_MINUTES)
 
 
 def is_slot_free(slot: Period, busy_periods: Sequence[Period]) -> bool:
-    return not any(busy.start_at < slot.end_at and slot.start_at < busy.end_at for busy in busy_periods)
+    return not any(slot.overlaps(busy_period) for busy_period in busy_periods)

@@ -26,7 +26,7 @@ async def check_trial(context: Context, coach: Coach, player_id: UUID) -> None:
 
 
 async def check_slot(context: Context, coach: Coach, slot: Period) -> None:
-    description = f"coach_id={coach.user_id} start_at={slot.start_at.isoformat()}"
+    description = f"coach_id={coach.user_id} start_at={slot.start.isoformat()}"
     if not slots.is_slot_offered(coach, slot, context.now):
         raise errors.CoachSlotNotOfferedError(f"slot is outside the availability: {description}")
     busy_periods = await slots.fetch_busy_periods(context, [coach.user_id])
@@ -65,8 +65,8 @@ async def book_session(context: Context, player_id: UUID, body: CoachSessionCrea
     coach_session = CoachSession(
         coach_id=coach.user_id,
         player_id=player_id,
-        start_at=slot.start_at,
-        end_at=slot.end_at,
+        start_at=slot.start,
+        end_at=slot.end,
         is_trial=is_trial,
         status=CoachSessionStatus.PENDING_PAYMENT,
         location_name=coach.location_name,

@@ -36,10 +36,8 @@ async def list_coaches(
     page: PageRequestDep,
     surface: Surface | None = None,
     speciality: Speciality | None = None,
-    max_price_cents: Annotated[
-        int | None, Query(alias="maxPriceCents", ge=0, le=MAX_PRICE_PER_HOUR_CENTS)
-    ] = None,
-    offers_trial: Annotated[bool, Query(alias="offersTrial")] = False,
+    max_price_cents: Annotated[int | None, Query(ge=0, le=MAX_PRICE_PER_HOUR_CENTS)] = None,
+    offers_trial: bool = False,
 ) -> Page[CoachSummary]:
     filters = directory.CoachFilters(
         surface=surface, speciality=speciality, max_price_cents=max_price_cents, offers_trial=offers_trial
@@ -58,7 +56,7 @@ async def list_coach_slots(
     context: ContextDep,
     user: CurrentUser,
     coach_id: UUID,
-    duration_minutes: Annotated[SessionDuration, Query(alias="durationMinutes")],
+    duration_minutes: SessionDuration,
 ) -> CoachSlots:
     coach, _ = await directory.get_visible_coach_or_raise(context, user.id, coach_id)
     return await slots.list_slots(context, coach, duration_minutes)

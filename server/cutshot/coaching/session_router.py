@@ -1,8 +1,7 @@
 from enum import Enum
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter
 
 from cutshot.auth.dependencies import CurrentUser
 from cutshot.chat.moderation import is_blocked_pair
@@ -30,8 +29,8 @@ async def list_coach_sessions(
     user: CurrentUser,
     page: PageRequestDep,
     phase: SessionPhase,
-    coach_id: Annotated[UUID, Query(alias="coachId")],
-    player_id: Annotated[UUID | None, Query(alias="playerId")] = None,
+    coach_id: UUID,
+    player_id: UUID | None = None,
 ) -> Page[CoachSessionSummary]:
     return await sessions.list_sessions(
         context, user.id, page, phase=phase, coach_id=coach_id, player_id=player_id

@@ -40,7 +40,7 @@ def iterate_free_start_times(
     coach: Coach, day: date, duration: SessionDuration, busy_periods: Sequence[Period], now: datetime
 ) -> Iterator[datetime]:
     slots = iterate_slots(coach.availability, day, coach.time_zone, timedelta(minutes=duration), now)
-    return (slot.start_at for slot in slots if is_slot_free(slot, busy_periods))
+    return (slot.start for slot in slots if is_slot_free(slot, busy_periods))
 
 
 def find_next_free_time(coach: Coach, busy_periods: Sequence[Period], now: datetime) -> datetime | None:
@@ -51,7 +51,7 @@ def find_next_free_time(coach: Coach, busy_periods: Sequence[Period], now: datet
 
 
 def is_slot_offered(coach: Coach, slot: Period, now: datetime) -> bool:
-    duration = slot.end_at - slot.start_at
+    duration = slot.end - slot.start
     return any(
         slot in iterate_slots(coach.availability, day, coach.time_zone, duration, now)
         for day in list_booking_dates(now, coach.time_zone)

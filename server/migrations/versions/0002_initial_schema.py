@@ -113,6 +113,21 @@ def upgrade() -> None:
         "coaches",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("is_certified", sa.Boolean(), nullable=False),
+        sa.Column("certification", sa.Text(), nullable=False),
+        sa.Column("bio", sa.Text(), nullable=False),
+        sa.Column("specialities", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("surfaces", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("location_name", sa.Text(), nullable=False),
+        sa.Column("city_id", sa.Integer(), nullable=True),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("price_per_hour_cents", sa.Integer(), nullable=False),
+        sa.Column(
+            "payment_mode",
+            sa.Enum("in_app", "in_person", name="paymentmode", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("offers_trial", sa.Boolean(), nullable=False),
+        sa.Column("availability", postgresql.JSONB(), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_coaches_user_id")),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_coaches")),
     )
@@ -702,6 +717,99 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_announcements_event_id"), "announcements", ["event_id"], unique=False)
     op.create_table(
+        "coach_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("coach_id", sa.Uuid(), nullable=False),
+        sa.Column("player_id", sa.Uuid(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_trial", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending_payment",
+                "requested",
+                "confirmed",
+                "completed",
+                "cancelled",
+                name="coachsessionstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("location_name", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column(
+            "payment_mode",
+            sa.Enum("in_app", "in_person", name="paymentmode", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "payment_status",
+            sa.Enum(
+                "not_charged",
+                "unpaid",
+                "paid",
+                "refunded",
+                name="sessionpaymentstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("payment_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("response_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "cancellation_cause",
+            sa.Enum(
+                "player",
+                "coach",
+                "declined",
+                "unanswered",
+                "payment_overdue",
+                name="sessioncancellationcause",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        postgresql.ExcludeConstraint(
+            (sa.column("coach_id"), "="),
+            (sa.text("tstzrange(start_at, end_at)"), "&&"),
+            where=sa.text("status IN ('pending_payment', 'requested', 'confirmed')"),
+            using="gist",
+            name="ex_coach_sessions_overlap",
+        ),
+        sa.ForeignKeyConstraint(["coach_id"], ["coaches.user_id"], name=op.f("fk_coach_sessions_coach_id")),
+        sa.ForeignKeyConstraint(["player_id"], ["users.id"], name=op.f("fk_coach_sessions_player_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_coach_sessions")),
+    )
+    op.create_index(
+        op.f("ix_coach_sessions_coach_id_start_at_id"),
+        "coach_sessions",
+        ["coach_id", "start_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_coach_sessions_one_trial",
+        "coach_sessions",
+        ["coach_id", "player_id"],
+        unique=True,
+        postgresql_where=sa.text("is_trial AND status <> 'cancelled'"),
+    )
+    op.create_index(
+        op.f("ix_coach_sessions_player_id_start_at_id"),
+        "coach_sessions",
+        ["player_id", "start_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_coach_sessions_status_end_at"), "coach_sessions", ["status", "end_at"], unique=False
+    )
+    op.create_table(
         "device_tokens",
         sa.Column("token", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -994,6 +1102,17 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_matches_event_id"), "matches", ["event_id"], unique=False)
     op.create_table(
+        "progress_notes",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("skills", postgresql.JSONB(), nullable=False),
+        sa.Column("written_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["coach_sessions.id"], name=op.f("fk_progress_notes_session_id")
+        ),
+        sa.PrimaryKeyConstraint("session_id", name=op.f("pk_progress_notes")),
+    )
+    op.create_table(
         "match_changes",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("match_id", sa.Uuid(), nullable=False),
@@ -1016,6 +1135,7 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_match_changes_match_id"), table_name="match_changes")
     op.drop_table("match_changes")
+    op.drop_table("progress_notes")
     op.drop_index(op.f("ix_matches_event_id"), table_name="matches")
     op.drop_table("matches")
     op.drop_index(op.f("ix_lineup_members_user_id"), table_name="lineup_members")
@@ -1054,6 +1174,15 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
     op.drop_index(op.f("ix_device_tokens_session_id"), table_name="device_tokens")
     op.drop_table("device_tokens")
+    op.drop_index(op.f("ix_coach_sessions_status_end_at"), table_name="coach_sessions")
+    op.drop_index(op.f("ix_coach_sessions_player_id_start_at_id"), table_name="coach_sessions")
+    op.drop_index(
+        "ix_coach_sessions_one_trial",
+        table_name="coach_sessions",
+        postgresql_where=sa.text("is_trial AND status <> 'cancelled'"),
+    )
+    op.drop_index(op.f("ix_coach_sessions_coach_id_start_at_id"), table_name="coach_sessions")
+    op.drop_table("coach_sessions")
     op.drop_index(op.f("ix_announcements_event_id"), table_name="announcements")
     op.drop_table("announcements")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
