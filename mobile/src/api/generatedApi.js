@@ -324,8 +324,8 @@ const injectedRtkApi = api
                 url: `/api/coach-sessions`,
                 params: {
                     phase: queryArg.phase,
-                    coachId: queryArg.coachId,
-                    playerId: queryArg.playerId,
+                    coach_id: queryArg.coachId,
+                    player_id: queryArg.playerId,
                     cursor: queryArg.cursor,
                     limit: queryArg.limit,
                 },
@@ -382,8 +382,8 @@ const injectedRtkApi = api
                 params: {
                     surface: queryArg.surface,
                     speciality: queryArg.speciality,
-                    maxPriceCents: queryArg.maxPriceCents,
-                    offersTrial: queryArg.offersTrial,
+                    max_price_cents: queryArg.maxPriceCents,
+                    offers_trial: queryArg.offersTrial,
                     cursor: queryArg.cursor,
                     limit: queryArg.limit,
                 },
@@ -400,7 +400,7 @@ const injectedRtkApi = api
             query: (queryArg) => ({
                 url: `/api/coaches/${encodeURIComponent(String(queryArg.coachId))}/slots`,
                 params: {
-                    durationMinutes: queryArg.durationMinutes,
+                    duration_minutes: queryArg.durationMinutes,
                 },
             }),
             providesTags: ['coaches'],
