@@ -4,10 +4,7 @@ import { act, render } from '@testing-library/react-native';
 import { useState } from 'react';
 import { AppProviders } from '../src/AppProviders';
 import { networkChanged } from '../src/store/connectivitySlice';
-import { createStore } from '../src/store/createStore';
-import { createTestServices } from './createTestServices';
-import { buildUser } from './factories';
-import { trackStore } from './stores';
+import { createTestStore } from './createTestStore';
 
 const Stack = createNativeStackNavigator();
 
@@ -29,18 +26,8 @@ function RecordingScreen({ Screen, route, navigation, navigationMocks }) {
 
 /** Renders `Screen` with the real store, theme and overlays, and with fakes for all services. */
 export async function renderScreen(Screen, options = {}) {
-  const { params = {}, user = {}, offline = false, responses, listeners = [], state } = options;
-  const { fakeApi, services, socket } = createTestServices({
-    responses,
-    offline,
-    overrides: options.services,
-  });
-  const store = createStore(services, {
-    session: { isRestored: true, token: user && 'test-token', user: user && buildUser(user) },
-    connectivity: { hasNetwork: !offline, isServerReachable: true },
-    ...state,
-  });
-  trackStore(store);
+  const { params = {}, listeners = [] } = options;
+  const { fakeApi, services, socket, store } = createTestStore(options);
   const navigation = Object.fromEntries(
     RECORDED_NAVIGATION_METHODS.map((name) => [name, jest.fn()]),
   );

@@ -19,6 +19,6 @@ export function SignInCover() {
 }
 
 const styles = StyleSheet.create({
-  cover: { flexGrow: 1, minHeight: 150, maxHeight: 380, justifyContent: 'flex-end' },
+  cover: { flexGrow: 1, minHeight: 150, maxHeight: 340, justifyContent: 'flex-end' },
   fade: { position: 'absolute', top: '62%', right: 0, bottom: -1, left: 0 },
 });
