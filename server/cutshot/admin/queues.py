@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from functools import partial
 from uuid import UUID
 
-from cutshot.admin import correction_reviews, role_reviews
+from cutshot.admin import correction_reviews, report_reviews, role_reviews
 from cutshot.admin.schemas import ReviewDecision, ReviewItem, ReviewQueue
 from cutshot.context import Context
 from cutshot.core.pagination import Page, PageRequest
@@ -30,6 +30,9 @@ def build_role_handler(role: Role) -> QueueHandler:
 QUEUE_HANDLERS = {
     ReviewQueue.ORGANIZERS: build_role_handler(Role.ORGANIZER),
     ReviewQueue.COACHES: build_role_handler(Role.COACH),
+    ReviewQueue.REPORTS: QueueHandler(
+        report_reviews.count_items, report_reviews.list_items, report_reviews.decide_item
+    ),
     ReviewQueue.CORRECTIONS: QueueHandler(
         correction_reviews.count_items, correction_reviews.list_items, correction_reviews.decide_item
     ),

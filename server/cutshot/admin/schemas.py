@@ -16,11 +16,6 @@ class ReviewQueue(StrEnum):
     CORRECTIONS = "corrections"
 
 
-class QuotedMessage(ApiModel):
-    sender_name: str
-    body: str
-
-
 class ReviewItem(ApiModel):
     """A pending item of any queue. `user` submitted it, and `text` is in their words."""
 
@@ -31,7 +26,7 @@ class ReviewItem(ApiModel):
     court_id: UUID | None = None
     court_name: str | None = None
     reported_user: UserSummary | None = None
-    quoted_messages: list[QuotedMessage] = Field(default_factory=list)
+    reported_messages: list[str] = Field(default_factory=list)
 
 
 class ReviewDecision(ApiModel):

@@ -4,16 +4,15 @@ import { useIsOffline } from '../../../services/connectivity';
 import { formatTimeAgo } from '../../../utils/dates';
 import { REVIEW_QUEUES } from '../reviewQueues';
 
-function ReportEvidence({ reportedUser, quotedMessages }) {
+function ReportEvidence({ reportedUser, reportedMessages }) {
   return (
     <Card variant="inset" padding="md">
       <Text variant="label" color="error">
-        About {reportedUser.displayName}
+        Reported: {reportedUser.displayName}
       </Text>
-      {quotedMessages.map(({ senderName, body }, index) => (
+      {reportedMessages.map((body, index) => (
         <Text key={index} variant="meta" color="textSecondary">
-          <Text variant="metaStrong">{senderName}: </Text>
-          {body}
+          “{body}”
         </Text>
       ))}
     </Card>

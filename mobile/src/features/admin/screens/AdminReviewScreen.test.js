@@ -28,7 +28,9 @@ function renderReview() {
   });
 }
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
 
 it('removes an approved request from its queue', async () => {
   await renderReview();
