@@ -37,16 +37,16 @@ OPERATION_IDS_BY_ACCESS = {
         summarizeFormat
 
         createRegistration getViewerRegistration inviteFreeAgent joinFreeAgents leaveFreeAgents listEntries
-        listFreeAgents
+        leaveLineup listFreeAgents
 
         createTeam getTeam getTeamPreview joinTeam listTeamEvents listTeams
 
-        getPaymentAvailability listPayments listSavedCards saveCard
+        getPaymentAvailability getPayoutOverview listPayments listPayoutStatements listSavedCards saveCard
 
         getUnreadMessageCount listBlockedUsers listThreads unblockUser
     """,
     Access.ORGANIZER: """
-        createEvent getPayoutOverview listOrganizedEvents listPayoutStatements startPayoutOnboarding
+        createEvent listOrganizedEvents startPayoutOnboarding
     """,
     Access.COACH: """
     """,
@@ -64,7 +64,7 @@ OPERATION_IDS_BY_ACCESS = {
         submitResult updateCourtCount updateMatchLineup updatePools withdrawEntry
 
         addGuestRegistrations approveRegistration cancelRegistration createRegistrationExport
-        getRegistrationSummary leaveLineup listRegistrations moveRegistrationToWaitlist refundRegistration
+        getRegistrationSummary listRegistrations moveRegistrationToWaitlist refundRegistration
         releaseRegistration updateAttendance updateAutoCharge updateRegistrationLineup
 
         acceptTeamInvitation disbandTeam inviteTeamMember removeTeamMember renameTeam resetShareCode

@@ -11,8 +11,10 @@ from tests.access.expectations import ACCESS_BY_OPERATION_ID, Access, build_owne
 from tests.factories.bookings import create_hold
 from tests.factories.coaching import create_coach
 from tests.factories.courts import create_court
+from tests.factories.events import create_event
 from tests.factories.matches import create_tournament
 from tests.factories.payments import save_card
+from tests.factories.registrations import create_registration
 from tests.factories.teams import create_team
 
 OPENAPI_PATH = Path(__file__).parents[2] / "openapi.json"
@@ -47,6 +49,9 @@ async def owner(sign_in):
 async def path_values(runtime, owner, sign_in):
     """A value for each path parameter. Each id names an existing resource of `owner`."""
     tournament = await create_tournament(runtime, owner, 2)
+    team = await create_team(runtime, owner.user)
+    team_event = await create_event(runtime, owner.user, team_size=2)
+    registration = await create_registration(runtime, team_event, owner.user, team_id=team.id)
     court = await create_court(runtime)
     booking = await create_hold(owner, court)
     coach = await sign_in(roles=["player", "coach"])
@@ -56,9 +61,9 @@ async def path_values(runtime, owner, sign_in):
         "user_id": owner.user.id,
         "event_id": tournament.event.id,
         "match_id": (await tournament.get_draw())["matches"][0]["id"],
-        "registration_id": tournament.registration_ids[0],
+        "registration_id": registration.id,
         "other_registration_id": tournament.registration_ids[1],
-        "team_id": (await create_team(runtime, owner.user)).id,
+        "team_id": team.id,
         "court_id": court.id,
         "booking_id": booking["id"],
         "kind": "court",
