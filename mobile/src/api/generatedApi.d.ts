@@ -783,10 +783,6 @@ export type UserSummary = {
     username: string | null;
     photoUrl: string | null;
 };
-export type QuotedMessage = {
-    senderName: string;
-    body: string;
-};
 export type ReviewItem = {
     id: string;
     user: UserSummary;
@@ -795,7 +791,7 @@ export type ReviewItem = {
     courtId?: string | null;
     courtName?: string | null;
     reportedUser?: UserSummary | null;
-    quotedMessages?: QuotedMessage[];
+    reportedMessages?: string[];
 };
 export type PageReviewItem = {
     items: ReviewItem[];
