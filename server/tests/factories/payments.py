@@ -1,7 +1,11 @@
 from uuid import uuid4
 
+from sqlalchemy import select
+
 from cutshot.payments.models import Payment, PaymentStatus
-from tests.support import insert_rows
+from cutshot.payouts.models import Payout, PayoutStatus
+from tests.factories.registrations import register
+from tests.support import fetch_all, insert_rows
 
 VALID_CARD_NUMBER = "4242424242424242"
 DECLINED_CARD_NUMBER = "4000000000000002"
@@ -56,3 +60,28 @@ async def create_payment(runtime, user, kind, purchase_id, amount_cents, **overr
     payment = Payment(**fields | overrides)
     await insert_rows(runtime, payment)
     return payment
+
+
+async def create_paid_registration(client, event):
+    registration = await register(client, event)
+    response = await pay_for_purchase(client, "event", registration["id"])
+    assert response.status_code == 200, response.text
+    return registration
+
+
+async def complete_onboarding(client):
+    onboarding = await client.post_json("/api/payouts/onboarding")
+    await client.post(onboarding["onboardingUrl"])
+    await client.get_json("/api/payouts/overview")
+
+
+async def list_payment_statuses(runtime):
+    return sorted(await fetch_all(runtime, select(Payment.status)))
+
+
+async def assert_reconciled(runtime, expected_balance_cents):
+    """Assert that the processor's balance and our records both come to `expected_balance_cents`."""
+    charges = await fetch_all(runtime, select(Payment.amount_cents).filter_by(status=PaymentStatus.SUCCEEDED))
+    payouts = await fetch_all(runtime, select(Payout.amount_cents).filter_by(status=PayoutStatus.SENT))
+    processor_cents = await runtime.integrations.payment_processor.get_balance_cents()
+    assert (sum(charges) - sum(payouts), processor_cents) == (expected_balance_cents, expected_balance_cents)
