@@ -11,6 +11,8 @@ from cutshot.payments.refunds import send_refunds_after_commit
 
 async def record_outcome(context: Context, payment: Payment, intent: Intent) -> None:
     """Record `intent` as the outcome of the attempt that `payment` held when it was last read."""
+    # The call to the processor took time, and deadlines are compared with context.now.
+    context.now = context.integrations.clock.get_time()
     attempt_number = payment.attempt_number
     purchase = await PURCHASE_HANDLERS[payment.kind].lock_purchase(context, payment.purchase_id)
     payment = await lock_payment(context, payment.id)
