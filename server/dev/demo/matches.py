@@ -9,8 +9,8 @@ from sqlalchemy import delete
 from cutshot.context import Context
 from cutshot.events.models import Event
 from cutshot.events.service import lock_event
-from cutshot.matches import draws, finals, live_scoring, playoffs
-from cutshot.matches.editing import refresh_draw
+from cutshot.matches import draws, live_scoring, playoffs
+from cutshot.matches.editing import edit_draw, refresh_draw
 from cutshot.matches.models import Match, MatchStatus
 from cutshot.matches.pool_standings import get_playoff_status
 from cutshot.matches.requests import (
@@ -18,14 +18,13 @@ from cutshot.matches.requests import (
     DrawPreviewRequest,
     PublishDrawRequest,
     PublishPlayoffRequest,
-    SetScoreRequest,
-    SubmitResultRequest,
 )
+from cutshot.matches.results import MatchResult, apply_result
 from cutshot.matches.schemas import PlayoffStatus
-from cutshot.matches.state import DrawState, load_draw_state
+from cutshot.matches.state import DrawState
 from cutshot.notifications.models import Notification, NotificationCategory
 from cutshot.organizer.lifecycle import complete_event
-from cutshot.rules.scoring import SetScore, Side, add_point, is_match_decided
+from cutshot.rules.scoring import Outcome, SetScore, Side, add_point, compute_winner, is_match_decided
 from cutshot.users.models import User
 from dev.demo.event_plan import EventPhase, EventPlan
 from dev.demo.event_plans import EVENT_PLANS
@@ -33,23 +32,23 @@ from dev.demo.state import DemoState
 
 # With these lengths, a pool that began 3 hours ago is in its fifth match.
 MATCH_MINUTES_RANGE = (41, 44)
-MAYA_STRENGTH = 0.085
-MAX_STRENGTH = 0.11
+MAX_STRENGTH = 0.1
 LIVE_RALLY_COUNT_RANGE = (22, 66)
 
 
 def simulate_rallies(state: DemoState, draw: DrawState, match: Match) -> tuple[list[Side], list[SetScore]]:
     """Each entry has a fixed strength, so that the ratings spread as real ones do."""
     strength_a, strength_b = (
-        MAYA_STRENGTH
+        MAX_STRENGTH
         if state.login_ids["maya"] in entry.player_ids
         else Random(entry.name).uniform(0, MAX_STRENGTH)
         for entry in (draw.entries[entry_id] for entry_id in match.entry_ids)
     )
+    random = Random(f"{match.round_name} {match.name} {strength_a} {strength_b}")
     rallies: list[Side] = []
     sets: list[SetScore] = []
     while not is_match_decided(match.scoring, sets):
-        rallies.append(Side.A if state.random.random() < 0.5 + strength_a - strength_b else Side.B)
+        rallies.append(Side.A if random.random() < 0.5 + strength_a - strength_b else Side.B)
         sets = add_point(match.scoring, sets, rallies[-1])
     return rallies, sets
 
@@ -73,55 +72,60 @@ async def publish_demo_draw(state: DemoState, plan: EventPlan) -> None:
         await draws.publish_draw(context, organizer, event.id, request)
 
 
-async def play_match(
-    state: DemoState, draw: DrawState, match: Match, start_at: datetime, organizer: User
-) -> None:
-    """Submit the final, or leave the match live if it would not have ended by now."""
-    rallies, sets = simulate_rallies(state, draw, match)
-    end_at = start_at + timedelta(minutes=state.random.randint(*MATCH_MINUTES_RANGE))
-    state.clock.set_time(end_at if end_at < state.now else start_at)
-    async with state.runtime.open_context() as context:
-        if end_at < state.now:
-            scores = [SetScoreRequest(a=a, b=b) for a, b in sets]
-            result = SubmitResultRequest(version=match.version, sets=scores)
-            await finals.submit_result(context, organizer, match.id, result)
-        else:
-            taps = rallies[: min(state.random.randint(*LIVE_RALLY_COUNT_RANGE), len(rallies) - 3)]
-            points = AddPointsRequest(version=match.version, write_id=uuid4().hex, taps=taps)
-            await live_scoring.add_points(context, organizer, match.id, points)
-
-
-async def play_next_matches(state: DemoState, event_id: UUID) -> bool:
-    """Play the first due match of each court, or publish the playoff. Return False if nothing is due."""
-    async with state.runtime.open_context() as context:
-        event, organizer = await load_event(context, event_id)
-        draw = await load_draw_state(context, event)
-        if get_playoff_status(draw) is PlayoffStatus.READY:
-            await playoffs.publish_playoff(context, organizer, event_id, PublishPlayoffRequest())
-            return True
-
+def find_due_matches(draw: DrawState, now: datetime) -> list[tuple[Match, datetime]]:
+    """Return each match, with its start, that waits for no court and no entry."""
     busy_resources: set[object] = set()
     due_matches = []
-    for match in sorted(draw.matches, key=lambda match: match.scheduled_at or state.now):
+    for match in sorted(draw.matches, key=lambda match: match.scheduled_at or now):
         resources = {match.court_number, *match.involved_entry_ids} if match.is_unfinished else set()
         is_ready = match.status is MatchStatus.SCHEDULED and match.has_both_sides
-        if (
-            is_ready
-            and not resources & busy_resources
-            and match.scheduled_at
-            and match.scheduled_at < state.now
-        ):
+        if is_ready and not resources & busy_resources and match.scheduled_at and match.scheduled_at < now:
             due_matches.append((match, match.scheduled_at))
         busy_resources |= resources
-    for match, start_at in due_matches:
-        await play_match(state, draw, match, start_at, organizer)
+    return due_matches
+
+
+async def start_match(
+    state: DemoState, match: Match, start_at: datetime, rallies: list[Side], scorer: User
+) -> None:
+    state.clock.set_time(start_at)
+    taps = rallies[: min(state.random.randint(*LIVE_RALLY_COUNT_RANGE), len(rallies) - 3)]
+    async with state.runtime.open_context() as context:
+        request = AddPointsRequest(version=match.version, write_id=uuid4().hex, taps=taps)
+        await live_scoring.add_points(context, scorer, match.id, request)
+
+
+async def play_due_matches(state: DemoState, event_id: UUID) -> bool:
+    """Finish the due matches in one edit, and start those that would not have ended by now.
+
+    Return False if nothing was due.
+    """
+    live_matches = []
+    async with state.runtime.open_context() as context:
+        event, organizer = await load_event(context, event_id)
+        async with edit_draw(context, event) as draw:
+            due_matches = find_due_matches(draw, state.now)
+            for match, start_at in due_matches:
+                rallies, sets = simulate_rallies(state, draw, match)
+                end_at = start_at + timedelta(minutes=state.random.randint(*MATCH_MINUTES_RANGE))
+                if end_at >= state.now:
+                    live_matches.append((match, start_at, rallies))
+                    continue
+                draw.now = context.now = end_at
+                result = MatchResult(Outcome.PLAYED, compute_winner(match.scoring, sets), sets)
+                apply_result(draw, match, result, organizer.id)
+        state.clock.set_time(context.now)
+        if get_playoff_status(draw) is PlayoffStatus.READY:
+            await playoffs.publish_playoff(context, organizer, event_id, PublishPlayoffRequest())
+    for match, start_at, rallies in live_matches:
+        await start_match(state, match, start_at, rallies, organizer)
     return bool(due_matches)
 
 
 async def play_event(state: DemoState, plan: EventPlan) -> None:
     event_id = state.event_ids[plan.name]
     await publish_demo_draw(state, plan)
-    while await play_next_matches(state, event_id):
+    while await play_due_matches(state, event_id):
         pass
     if plan.phase is EventPhase.LIVE:
         state.clock.set_time(state.now)
