@@ -5,7 +5,7 @@ import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { Touchable } from './Touchable';
 
-export function Chip({ label, icon, selected, onPress, disabled, role }) {
+export function Chip({ label, icon, selected, onPress, disabled, role, onLayout }) {
   const styles = useStyles();
   const color = selected ? 'onAccent' : 'text';
   const capsule = (
@@ -27,6 +27,7 @@ export function Chip({ label, icon, selected, onPress, disabled, role }) {
       label={label}
       onPress={() => onPress()}
       disabled={disabled}
+      onLayout={onLayout}
       style={styles.touchTarget}
     >
       {capsule}

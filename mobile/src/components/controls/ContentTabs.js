@@ -1,20 +1,13 @@
-import { useRef } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
-import { makeStyles, useTheme } from '../../theme';
+import { makeStyles } from '../../theme';
 import { Text } from '../display/Text';
 import { Touchable } from './Touchable';
+import { useScrollToSelected } from './useScrollToSelected';
 
 export function ContentTabs({ options, value, onChange }) {
-  const { spacing } = useTheme();
   const styles = useStyles();
-  const scrollViewRef = useRef(null);
-  const windowWidth = useWindowDimensions().width;
-
-  function scrollTabIntoView({ nativeEvent: { layout } }) {
-    const overflow = layout.x + layout.width + spacing.gutter - windowWidth;
-    scrollViewRef.current?.scrollTo({ x: Math.max(overflow, 0), animated: false });
-  }
+  const { scrollViewRef, recordLayout } = useScrollToSelected(value);
 
   return (
     <View role="tablist" style={styles.bar}>
@@ -33,7 +26,7 @@ export function ContentTabs({ options, value, onChange }) {
               aria-selected={isSelected}
               label={option.label}
               onPress={() => onChange(option.value)}
-              onLayout={isSelected ? scrollTabIntoView : undefined}
+              onLayout={(event) => recordLayout(option.value, event)}
               style={[styles.tab, isSelected && styles.selected]}
             >
               <Text variant="bodyStrong" color={isSelected ? 'text' : 'textSecondary'}>

@@ -1,5 +1,6 @@
 import { makeStyles } from '../../theme';
 import { Chip, ChipRow } from '../controls/Chip';
+import { useScrollToSelected } from '../controls/useScrollToSelected';
 import { Row } from '../layout/Stack';
 import { FieldFrame } from './FieldFrame';
 
@@ -21,6 +22,7 @@ export function ChipGroup({
   hint,
 }) {
   const styles = useStyles();
+  const { scrollViewRef, recordLayout } = useScrollToSelected(value);
   const selectedValues = multiple ? (value ?? []) : [value];
   const chips = options.map((option) => (
     <Chip
@@ -30,6 +32,7 @@ export function ChipGroup({
       icon={option.icon}
       selected={selectedValues.includes(option.value)}
       disabled={disabled || option.disabled}
+      onLayout={(event) => recordLayout(option.value, event)}
       onPress={() => onChange(multiple ? toggleValue(selectedValues, option.value) : option.value)}
     />
   ));
@@ -37,7 +40,7 @@ export function ChipGroup({
   return (
     <FieldFrame label={label} error={error} hint={hint}>
       {scrollable ? (
-        <ChipRow>
+        <ChipRow ref={scrollViewRef}>
           {leading}
           {chips}
         </ChipRow>

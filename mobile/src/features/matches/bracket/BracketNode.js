@@ -112,7 +112,11 @@ const useStyles = makeStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.input,
     backgroundColor: colors.card,
   },
-  unplayed: { borderStyle: 'dashed', backgroundColor: colors.page },
+  unplayed: {
+    borderStyle: 'dashed',
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.page,
+  },
   viewerNode: { borderColor: colors.accent },
   header: { height: 26, paddingHorizontal: spacing.sm, backgroundColor: colors.inset },
   sideRow: { paddingHorizontal: spacing.sm },

@@ -6,6 +6,10 @@ import { getTreeOf, groupRounds } from './bracketLayout';
 
 const MAX_OPENING_MATCH_COUNT = 8;
 
+function isCompactRound({ matches }) {
+  return matches.length <= MAX_OPENING_MATCH_COUNT;
+}
+
 export function isBracketMatch({ stage }) {
   return stage === 'gold' || stage === 'silver';
 }
@@ -17,12 +21,12 @@ export function filterByStage(matches, stage) {
 /** Selects a tree from its first round, skipping finished rounds that are many screens tall. */
 export function selectTree(matches, stage, tree) {
   const roundIndex = groupRounds(filterByStage(matches, stage), tree).findIndex(
-    (round) => round.matches.length <= MAX_OPENING_MATCH_COUNT || round.matches.some(isUnfinished),
+    (round) => isCompactRound(round) || round.matches.some(isUnfinished),
   );
   return { stage, tree, roundIndex };
 }
 
-/** Selects the tree that contains `match`, from the round before it. */
+/** Selects the tree that contains `match`, with as many earlier rounds as stay compact. */
 export function selectMatch(matches, match) {
   const tree = getTreeOf(match);
   const rounds = groupRounds(filterByStage(matches, match.stage), tree);
@@ -33,7 +37,7 @@ export function selectMatch(matches, match) {
   return {
     stage: match.stage,
     tree,
-    roundIndex: Math.max(matchRoundIndex - 1, 0),
+    roundIndex: Math.min(matchRoundIndex, rounds.findIndex(isCompactRound)),
     focusRequest: { matchId: match.id },
   };
 }

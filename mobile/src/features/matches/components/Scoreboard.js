@@ -45,7 +45,7 @@ export function Scoreboard({ match, viewerSide }) {
   }));
 
   return (
-    <Card gap="lg" padding="md" style={styles.card}>
+    <Card gap="lg" style={styles.card}>
       <Row align="flex-start">
         <SideSummary match={match} side="a" isViewer={viewerSide === 'a'} />
         <Stack gap="sm" align="center" style={styles.score}>
@@ -73,6 +73,6 @@ export function Scoreboard({ match, viewerSide }) {
 }
 
 const useStyles = makeStyles(({ radii, spacing }) => ({
-  card: { paddingVertical: spacing.xl, borderRadius: radii.hero },
+  card: { borderRadius: radii.hero },
   score: { paddingTop: spacing.xs },
 }));
