@@ -1,6 +1,8 @@
+const RANKINGS_TAB = { screen: 'Tabs', params: { screen: 'Rankings' } };
+
 export default [
-  { name: 'rankings', login: 'maya' },
-  { name: 'rankings-unranked', login: 'alex', states: ['loaded'] },
+  { name: 'rankings', login: 'maya', ...RANKINGS_TAB },
+  { name: 'rankings-unranked', login: 'alex', ...RANKINGS_TAB, states: ['loaded'] },
   {
     name: 'player-rating',
     login: 'maya',

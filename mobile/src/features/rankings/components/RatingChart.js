@@ -54,5 +54,5 @@ export function RatingChart({ ratings }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { height: PLOT_HEIGHT + 2 * PLOT_INSET, overflow: 'hidden', pointerEvents: 'none' },
+  frame: { height: PLOT_HEIGHT + 3 * PLOT_INSET, overflow: 'hidden', pointerEvents: 'none' },
 });
