@@ -1,0 +1,81 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { apiError } from '../../../../tests/fakeApi';
+import { renderScreen } from '../../../../tests/renderScreen';
+import { buildTeam } from '../testFactories';
+import { TeamDetailScreen } from './TeamDetailScreen';
+
+const RESULT = {
+  matchId: 'm1',
+  eventName: 'Spring Open',
+  opponentName: 'Net Gains',
+  hasWon: true,
+  outcome: 'played',
+  sets: [{ a: 21, b: 15 }],
+};
+const RECORD = { wins: 2, losses: 1, titleCount: 0, events: [], recentResults: [RESULT] };
+
+async function renderTeam(team = buildTeam(), responses = {}) {
+  const result = await renderScreen(TeamDetailScreen, {
+    params: { teamId: 't1' },
+    user: { id: 'maya' },
+    responses: { 'GET /api/teams/t1': team, 'GET /api/teams/t1/record': RECORD, ...responses },
+  });
+  await screen.findByText('Theo Lane');
+  return result;
+}
+
+async function press(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+it('shows the win rate', async () => {
+  await renderTeam();
+  expect(await screen.findByText('67%')).toBeOnTheScreen();
+});
+
+it('opens a match from the results', async () => {
+  const { navigation } = await renderTeam();
+  await press('Results', 'tab');
+  await press(/vs Net Gains, 21–15/);
+  expect(navigation.navigate).toHaveBeenCalledWith('MatchDetail', { matchId: 'm1' });
+});
+
+it('copies the share code', async () => {
+  const { services } = await renderTeam();
+  await press('Copy the code');
+  expect(services.clipboard.copiedTexts).toEqual(['K7QM-4XPD']);
+});
+
+it('explains an unknown username under its field', async () => {
+  await renderTeam(buildTeam(), {
+    'POST /api/teams/t1/invitations': apiError(404, 'username_not_found'),
+  });
+  await press('Invite by username');
+  fireEvent.changeText(await screen.findByLabelText('Username'), 'nobody');
+  await press('Send invitation');
+  expect(await screen.findByText(/Nobody has that username/)).toBeOnTheScreen();
+});
+
+it('makes a member captain', async () => {
+  const route = 'PUT /api/teams/t1/members/theo';
+  const { fakeApi } = await renderTeam(buildTeam(), { [route]: null });
+  await press('Options for Theo Lane');
+  await press('Make captain');
+  await waitFor(() =>
+    expect(fakeApi.getRequests(route)).toMatchObject([{ body: { isCaptain: true } }]),
+  );
+});
+
+it('goes back after disbanding', async () => {
+  const { navigation } = await renderTeam(buildTeam(), { 'DELETE /api/teams/t1': null });
+  await press('Team options');
+  await press('Disband the team');
+  await press('Disband');
+  await waitFor(() => expect(navigation.goBack).toHaveBeenCalled());
+});
+
+it('shows no management controls to another player', async () => {
+  await renderTeam(buildTeam({ viewerStatus: null, isViewerCaptain: false, shareCode: null }));
+  expect(screen.queryByRole('button', { name: /options|invite|copy/i })).toBeNull();
+});
