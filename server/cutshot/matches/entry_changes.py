@@ -15,6 +15,7 @@ from cutshot.matches.requests import ReplaceEntryRequest
 from cutshot.matches.results import reset_match
 from cutshot.matches.state import DrawState, require_active_draw, require_active_event
 from cutshot.registrations.cancellation import withdraw_registration
+from cutshot.registrations.errors import ReplacementInvalidError
 from cutshot.registrations.organizer_actions import replace_registration
 from cutshot.registrations.waitlist import lock_registration
 from cutshot.rules.scoring import Side
@@ -73,6 +74,8 @@ async def replace_entry(
     async with edit_draw(context, event, needs_refetch=True) as state:
         if any(match.has_score and registration.id in match.entry_ids for match in state.matches):
             raise EntryHasPlayedError(f"registration_id={registration.id} has a match with a score")
+        if request.registration_id in state.layout.entry_ids:
+            raise ReplacementInvalidError(f"registration_id={request.registration_id} is already in the draw")
         scored_matches = [match for match in state.matches if match.has_score]
         replacement = await replace_registration(
             context, event, registration, waitlisted_id=request.registration_id, guest_name=request.guest_name

@@ -127,6 +127,25 @@ def _choose_bracket_referees(
     )
 
 
+def _describe_loser(state: DrawState, match: Match) -> str:
+    bracket_name = f"{match.stage.capitalize()} " if Stage.SILVER in state.layout.bracket_sizes else ""
+    return f"Loser of {bracket_name}{match.name}"
+
+
+def _update_bracket_referees(
+    state: DrawState, matches: list[Match], slots: dict[UUID, Slot], graph: _SourceGraph
+) -> None:
+    has_referees = state.settings.options.has_referees
+    assignments = _choose_bracket_referees(state, matches, slots, graph) if has_referees else {}
+    match_by_id = {match.id: match for match in matches}
+    default_placeholder = "To be decided" if has_referees and not state.layout.bracket_seeds else None
+    for match in matches:
+        referee_id, source_id = assignments.get(match.id, RefereeAssignment())
+        placeholder = _describe_loser(state, match_by_id[source_id]) if source_id else default_placeholder
+        if (match.referee_registration_id, match.referee_placeholder) != (referee_id, placeholder):
+            match.referee_registration_id, match.referee_placeholder = referee_id, placeholder
+
+
 def update_estimates(state: DrawState) -> None:
     """Matches keep their court and their order on it; one with no court is given the best free court."""
     graph = _SourceGraph(state)
@@ -145,15 +164,9 @@ def update_estimates(state: DrawState) -> None:
         if match.planned_at is None:
             match.planned_at = slot.start_at
 
-    bracket_matches = [match for match in matches if match.stage is not Stage.POOL]
-    has_referees = state.settings.options.has_referees
-    assignments = _choose_bracket_referees(state, bracket_matches, slots, graph) if has_referees else {}
-    names: dict[UUID | None, str] = {match.id: f"Loser of {match.name}" for match in bracket_matches}
-    for match in bracket_matches:
-        referee_id, loser_of_match_id = assignments.get(match.id, RefereeAssignment())
-        placeholder = names.get(loser_of_match_id)
-        if (match.referee_registration_id, match.referee_placeholder) != (referee_id, placeholder):
-            match.referee_registration_id, match.referee_placeholder = referee_id, placeholder
+    _update_bracket_referees(
+        state, [match for match in matches if match.stage is not Stage.POOL], slots, graph
+    )
 
 
 def clear_slots(state: DrawState) -> None:

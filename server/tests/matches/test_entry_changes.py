@@ -97,3 +97,11 @@ async def test_replacement_is_refused_once_the_match_after_the_forfeit_has_begun
     await tournament.play_ready_matches()
 
     assert get_error(await replace_seed(tournament, 4, guestName="Walk Up")) == (409, "replacement_too_late")
+
+
+async def test_drawn_entry_cannot_replace_another(create_tournament):
+    tournament = await create_tournament(4)
+
+    response = await replace_seed(tournament, 4, registrationId=tournament.registration_ids[0])
+
+    assert get_error(response) == (422, "replacement_invalid")

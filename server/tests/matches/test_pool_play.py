@@ -132,3 +132,9 @@ async def test_split_fixed_set_match_has_no_winner_and_is_not_rated(create_tourn
     match = await tournament.play_match("Match 1", [{"a": 21, "b": 9}, {"a": 9, "b": 21}])
 
     assert (match["winnerSide"], await tournament.get_ratings()) == (None, [None] * 3)
+
+
+async def test_pending_referee_names_the_bracket_of_its_source(seeded):
+    referee_name = (await seeded.get_match("Final", stage="silver"))["refereeName"]
+
+    assert referee_name.startswith("Loser of Gold SF")
