@@ -26,3 +26,16 @@ export async function goOnline(page) {
   connectionsByPage.get(page).isOffline = false;
   await page.context().setOffline(false);
 }
+
+/** Fails API requests and sockets. The preview stays reachable, so the page can reload. */
+export async function blockServer(page, apiUrl) {
+  const connections = connectionsByPage.get(page);
+  connections.isOffline = true;
+  await page.route(`${apiUrl}/**`, (route) => route.abort());
+  await Promise.all(connections.sockets.splice(0).map((socket) => socket.close()));
+}
+
+export async function unblockServer(page, apiUrl) {
+  connectionsByPage.get(page).isOffline = false;
+  await page.unroute(`${apiUrl}/**`);
+}

@@ -6,6 +6,7 @@ from cutshot.account.schemas import DeletionCheck
 from cutshot.auth import email_sign_in, provider_sign_in, sessions
 from cutshot.bookings import cancellation as bookings
 from cutshot.chat import moderation as chat
+from cutshot.coaching import user_data as coaching
 from cutshot.context import Context
 from cutshot.core.errors import ConflictError
 from cutshot.courts import corrections
@@ -30,6 +31,7 @@ async def remove_registrations(context: Context, user_id: UUID) -> None:
 REMOVAL_STEPS = [
     remove_registrations,
     bookings.remove_user_data,
+    coaching.remove_user_data,
     cards.remove_user_data,
     payouts.remove_user_data,
     chat.remove_user_data,

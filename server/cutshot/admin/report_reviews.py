@@ -9,6 +9,7 @@ from cutshot.admin.schemas import ReviewDecision, ReviewItem
 from cutshot.auth.sessions import revoke_user_sessions
 from cutshot.chat import reports
 from cutshot.chat.models import Report, ReportStatus
+from cutshot.coaching.user_data import cancel_user_sessions
 from cutshot.context import Context
 from cutshot.core.pagination import Page, PageRequest
 from cutshot.users.service import get_user_or_raise
@@ -39,6 +40,7 @@ async def suspend_user(context: Context, user_id: UUID, reason: str) -> None:
     user = await get_user_or_raise(context, user_id)
     user.suspended_at = context.now
     await revoke_user_sessions(context, user_id)
+    await cancel_user_sessions(context, user_id)
     await notify_decision(
         context,
         user_id,

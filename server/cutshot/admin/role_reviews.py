@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, and_, func, select
 
 from cutshot.admin.notices import notify_decision
 from cutshot.admin.schemas import ReviewDecision, ReviewItem
+from cutshot.coaching.profiles import apply_certification_decision
 from cutshot.context import Context
 from cutshot.core.pagination import Page, PageRequest, fetch_page
 from cutshot.users.models import Role, RoleRequest, RoleRequestStatus, User
@@ -51,6 +52,8 @@ async def decide_item(context: Context, request_id: UUID, decision: ReviewDecisi
     request = await decide_role_request(
         context, request_id, is_approved=decision.is_approved, reason=decision.reason or None
     )
+    if request.role == Role.COACH:
+        await apply_certification_decision(context, request)
     title, body, link = NOTICES[request.role, decision.is_approved]
     await notify_decision(context, request.user_id, title=title, body=body, reason=decision.reason, link=link)
     context.invalidate_tags([request.user_id], "me", "coaches")

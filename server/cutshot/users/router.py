@@ -5,6 +5,7 @@ from fastapi import APIRouter, Query, UploadFile
 from cutshot.auth.dependencies import CurrentUser, SignedInUser
 from cutshot.context import ContextDep
 from cutshot.core.images import MAX_IMAGE_BYTES
+from cutshot.registrations.user_data import mark_player_events_changed
 from cutshot.users import cities, photos, roles, service
 from cutshot.users.schemas import CityResponse, CurrentUserResponse, ProfileUpdate, RoleRequestCreate
 
@@ -16,9 +17,12 @@ async def get_current_user(context: ContextDep, user: SignedInUser) -> CurrentUs
     return await service.build_current_user_response(context, user)
 
 
-@router.put("/me/profile", tags=["me"])
+@router.put("/me/profile", tags=["me", "ratings"])
 async def update_profile(context: ContextDep, user: SignedInUser, body: ProfileUpdate) -> CurrentUserResponse:
+    is_renamed = body.display_name != user.display_name
     await service.update_profile(context, user, body)
+    if is_renamed:
+        await mark_player_events_changed(context, user.id)
     return await service.build_current_user_response(context, user)
 
 

@@ -3,6 +3,7 @@
 from enum import Enum, auto
 
 from tests.factories.bookings import build_period_body
+from tests.factories.coaching import SKILLS
 from tests.factories.events import build_event_body
 
 
@@ -11,7 +12,6 @@ class Access(Enum):
     SIGNED_IN = auto()
     # Needs that role, and concerns no other user's resource.
     ORGANIZER = auto()
-    COACH = auto()
     ADMIN = auto()
     # Only for those whom the resource in the path belongs to.
     OWNER = auto()
@@ -43,12 +43,13 @@ OPERATION_IDS_BY_ACCESS = {
 
         getPaymentAvailability getPayoutOverview listPayments listPayoutStatements listSavedCards saveCard
 
+        bookCoachSession getCoach getCoachHub listCoachPlayers listCoachSessions listCoachSlots listCoaches
+        saveCoachProfile
+
         getUnreadMessageCount listBlockedUsers listThreads unblockUser
     """,
     Access.ORGANIZER: """
         createEvent listOrganizedEvents startPayoutOnboarding
-    """,
-    Access.COACH: """
     """,
     Access.ADMIN: """
         countReviewItems decideReviewItem listEventCounts listReviewItems
@@ -71,6 +72,9 @@ OPERATION_IDS_BY_ACCESS = {
         updateTeamMember
 
         cancelBooking getBooking getCheckout payForPurchase removeSavedCard setDefaultCard
+
+        acceptCoachSession cancelCoachSession getCoachSession getProgress listProgressNotes recordSessionPayment
+        saveCoachAvailability saveProgressNote
 
         blockPeer getThread listMessages openThread reportPeer
     """,
@@ -103,9 +107,12 @@ def build_owner_bodies(ids):
             "sideB": [other_registration_id],
             "sets": [{"a": 21, "b": 15}],
         },
+        "recordSessionPayment": {"isPaid": True},
         "renameTeam": {"name": "Renamed"},
         "replaceEntry": {"guestName": "Walk-up"},
         "reportPeer": {"reason": "Rude."},
+        "saveCoachAvailability": {"windows": [], "blockedDates": []},
+        "saveProgressNote": {"text": "Good session.", "skills": SKILLS},
         "saveSet": {"version": 1, "a": 21, "b": 15},
         "submitResult": {"version": 1},
         "updateAutoCharge": {"allowsAutoCharge": False},

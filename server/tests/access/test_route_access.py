@@ -9,7 +9,7 @@ import pytest
 
 from tests.access.expectations import ACCESS_BY_OPERATION_ID, Access, build_owner_bodies
 from tests.factories.bookings import create_hold
-from tests.factories.coaching import create_coach
+from tests.factories.coaching import create_coach, create_requested_session
 from tests.factories.courts import create_court
 from tests.factories.events import create_event
 from tests.factories.matches import create_tournament
@@ -70,6 +70,8 @@ async def path_values(runtime, owner, sign_in):
         "purchase_id": booking["id"],
         "card_id": (await save_card(owner))["id"],
         "coach_id": coach.user.id,
+        "player_id": owner.user.id,
+        "session_id": await create_requested_session(owner, coach),
         "thread_id": (await owner.post_json("/api/chat/threads", participants))["id"],
         "division": "BB",
         "set_index": 0,
@@ -118,7 +120,7 @@ async def test_anonymous_user_reaches_public_operations(anonymous, find_unexpect
 
 
 async def test_player_without_role_gets_403(player, find_unexpected_responses):
-    operations = list_operations(Access.ORGANIZER, Access.COACH, Access.ADMIN)
+    operations = list_operations(Access.ORGANIZER, Access.ADMIN)
 
     assert await find_unexpected_responses(player, operations, {403}) == {}
 

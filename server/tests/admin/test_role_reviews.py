@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.factories.coaching import PROFILE_FIELDS
 from tests.support import get_error
 
 ORGANIZER_QUEUE = "/api/admin/reviews/organizers"
@@ -73,3 +74,12 @@ async def test_coach_request_without_certification_is_not_listed(player, admin):
     await player.post_json("/api/me/role-requests", {"role": "coach"})
 
     assert (await admin.get_json("/api/admin/reviews/coaches"))["items"] == []
+
+
+async def test_certified_coach_appears_in_directory(player, admin):
+    await player.put_json("/api/me/coach", PROFILE_FIELDS)
+    [item] = (await admin.get_json("/api/admin/reviews/coaches"))["items"]
+
+    await admin.post_json(f"/api/admin/reviews/coaches/{item['id']}/decision", {"isApproved": True})
+
+    assert len((await admin.get_json("/api/coaches"))["items"]) == 1

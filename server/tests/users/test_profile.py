@@ -1,6 +1,7 @@
 import pytest
 
 from dev.accounts import RALEIGH_CITY_ID
+from tests.factories.matches import create_tournament
 from tests.support import get_error
 
 
@@ -48,3 +49,12 @@ async def test_city_search_ignores_case_accents_and_punctuation(player, query, e
     cities = await player.get_json("/api/cities", query=query)
 
     assert cities[0]["name"] == expected_name
+
+
+async def test_new_name_appears_in_cached_draw(runtime, organizer, sign_in):
+    tournament = await create_tournament(runtime, organizer, 2)
+    await tournament.get_draw()
+
+    await (await sign_in(tournament.users[0])).put_json("/api/me/profile", build_profile())
+
+    assert (await tournament.get_draw())["entries"][0]["name"] == "Zoë Park"
