@@ -1176,7 +1176,7 @@ const injectedRtkApi = api
                 method: 'PUT',
                 body: queryArg.profileUpdate,
             }),
-            invalidatesTags: ['me'],
+            invalidatesTags: ['me', 'ratings'],
         }),
         updateProfilePhoto: build.mutation({
             query: (queryArg) => ({
