@@ -1,4 +1,5 @@
 export { makeStyles } from './makeStyles';
+export { mapColors, mapStyles } from './mapColors';
 export { coverEquipmentColors, getAvatarColor, getCoverPalette } from './palettes';
 export { ThemeProvider, useTheme } from './ThemeProvider';
 export { useNavigationTheme } from './useNavigationTheme';

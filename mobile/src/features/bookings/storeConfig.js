@@ -1,1 +1,1 @@
-export default {};
+export default { offlineEndpoints: { getBooking: 10 } };
