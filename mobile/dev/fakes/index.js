@@ -3,6 +3,7 @@ import { fakeDatePicker } from './datePicker';
 import { createFakeDeepLinks } from './deepLinks';
 import { createFakeGeolocation } from './geolocation';
 import { createFakeIdentityProvider } from './identityProvider';
+import { createFakeMap } from './map';
 import { createFakeNotifications } from './notifications';
 import {
   createFakeClipboard,
@@ -29,6 +30,7 @@ export function createFakeAdapters(config) {
     haptics: createFakeHaptics(),
     imagePicker: { pickImage: async () => SAMPLE_IMAGE },
     keepAwake: createFakeKeepAwake(),
+    map: createFakeMap(),
     notifications: createFakeNotifications(),
     sharing: createFakeSharing(),
     tokenStorage: fakeTokenStorage,

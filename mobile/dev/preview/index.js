@@ -9,6 +9,8 @@ import { sharing as systemSharing } from '../../src/services/native/sharing';
 import { DevPanel } from '../DevPanel';
 import { createFakeAdapters } from '../fakes';
 import { createFakeDeepLinks } from '../fakes/deepLinks';
+import { createFakeMap } from '../fakes/map';
+import { Basemap } from '../fakes/map/Basemap';
 import { getDevApiUrl } from '../getDevApiUrl';
 import { browserImagePicker } from './browserImagePicker';
 
@@ -28,6 +30,7 @@ function createPreviewServices() {
     ...adapters,
     deepLinks: createFakeDeepLinks(link && `cutshot://${link}`),
     imagePicker: browserImagePicker,
+    map: createFakeMap(Basemap),
     sharing: { ...adapters.sharing, ...(!isAutomated && { openUrl: systemSharing.openUrl }) },
   });
 }

@@ -21,8 +21,11 @@ const NEIGHBOR_STATES = selectFeatures(states, ({ id }) => NEIGHBOR_STATE_IDS.in
 
 /** Returns a curve through the midpoints of `points`, with each point as a control point. */
 function buildSmoothPath(points, isClosed) {
-  const padded = isClosed ? [points.at(-1), ...points, points[0]] : [points[0], ...points, points.at(-1)];
-  const getMidpoint = (index) => [0, 1].map((axis) => (padded[index][axis] + padded[index + 1][axis]) / 2);
+  const padded = isClosed
+    ? [points.at(-1), ...points, points[0]]
+    : [points[0], ...points, points.at(-1)];
+  const getMidpoint = (index) =>
+    [0, 1].map((axis) => (padded[index][axis] + padded[index + 1][axis]) / 2);
   const curves = points.map((point, index) => `Q${point} ${getMidpoint(index + 1)}`);
   return `M${getMidpoint(0)}${curves.join('')}`;
 }
@@ -46,7 +49,14 @@ export function Basemap({ size, project, pixelsPerDegree }) {
   return (
     <Svg width={size.width} height={size.height}>
       <Defs>
-        <Pattern id="streets" patternUnits="userSpaceOnUse" x={gridX} y={gridY} width={blockSize * 3} height={blockSize * 3}>
+        <Pattern
+          id="streets"
+          patternUnits="userSpaceOnUse"
+          x={gridX}
+          y={gridY}
+          width={blockSize * 3}
+          height={blockSize * 3}
+        >
           <Path
             d="M0 .1H3M0 1.3H2.2M.9 2.1H3M.1 0V3M.9 1.3V3M1.3 0V1.3M2.2 0V2.1"
             transform={`scale(${blockSize})`}
@@ -61,11 +71,25 @@ export function Basemap({ size, project, pixelsPerDegree }) {
       <Path d={buildShapesPath(PARKS, true)} fill={colors.park} />
       {hasStreets && <Path d={buildFeaturePath(COUNTIES)} fill="url(#streets)" />}
       <Path d={buildShapesPath(LAKES, true)} fill={colors.water} />
-      <Path d={buildShapesPath(HIGHWAYS, false)} fill="none" stroke={colors.road} strokeWidth={hasStreets ? 6 : 2} strokeLinecap="round" />
+      <Path
+        d={buildShapesPath(HIGHWAYS, false)}
+        fill="none"
+        stroke={colors.road}
+        strokeWidth={hasStreets ? 6 : 2}
+        strokeLinecap="round"
+      />
       {CITY_LABELS.filter((city) => pixelsPerDegree >= city.minScale).map((city) => {
         const [x, y] = project(city);
         return (
-          <Text key={city.name} x={x} y={y} textAnchor="middle" fill={colors.label} fontFamily={fonts.semiBold} fontSize={typography.meta.fontSize}>
+          <Text
+            key={city.name}
+            x={x}
+            y={y}
+            textAnchor="middle"
+            fill={colors.label}
+            fontFamily={fonts.semiBold}
+            fontSize={typography.meta.fontSize}
+          >
             {city.name}
           </Text>
         );

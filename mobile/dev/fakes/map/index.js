@@ -86,8 +86,18 @@ function FakeMapView(props) {
         </Touchable>
       ))}
       <View style={[styles.zoomControls, { bottom: insets.bottom }]}>
-        <IconButton icon="plus" label="Zoom in" variant="plain" onPress={() => setZoom(zoom * ZOOM_FACTOR)} />
-        <IconButton icon="minus" label="Zoom out" variant="plain" onPress={() => setZoom(zoom / ZOOM_FACTOR)} />
+        <IconButton
+          icon="plus"
+          label="Zoom in"
+          variant="plain"
+          onPress={() => setZoom(zoom * ZOOM_FACTOR)}
+        />
+        <IconButton
+          icon="minus"
+          label="Zoom out"
+          variant="plain"
+          onPress={() => setZoom(zoom / ZOOM_FACTOR)}
+        />
       </View>
     </GestureHandlerRootView>
   );

@@ -8,5 +8,6 @@ export default {
   slot_beyond_horizon: ({ limit }) => `You can book up to ${limit} days ahead.`,
   slot_in_past: 'That time has already passed.',
   slot_taken: 'That time was just taken. Pick another.',
-  too_many_court_holds: ({ limit }) => `You have ${limit} unpaid bookings. Pay for one or release it first.`,
+  too_many_court_holds: ({ limit }) =>
+    `You have ${limit} unpaid bookings. Pay for one or release it first.`,
 };

@@ -12,7 +12,9 @@ export const DEFAULT_FILTERS = {
 };
 
 export function countActiveFilters({ surfaces, amenities, ...singleValueFilters }) {
-  return surfaces.length + amenities.length + Object.values(singleValueFilters).filter(Boolean).length;
+  return (
+    surfaces.length + amenities.length + Object.values(singleValueFilters).filter(Boolean).length
+  );
 }
 
 export function matchesCourtSearch(court, searchText) {
@@ -34,7 +36,10 @@ function matchesFilters(court, filters, { freeCourtIds, now }) {
 /** Returns the matching courts with their `distanceMiles`: nearest first, or by name without `origin`. */
 export function findCourts(courts, { filters, searchText, origin, freeCourtIds = [], now }) {
   return courts
-    .map((court) => ({ ...court, distanceMiles: origin ? computeDistanceMiles(origin, court) : null }))
+    .map((court) => ({
+      ...court,
+      distanceMiles: origin ? computeDistanceMiles(origin, court) : null,
+    }))
     .filter((court) => matchesCourtSearch(court, searchText))
     .filter((court) => matchesFilters(court, filters, { freeCourtIds, now }))
     .sort((first, second) =>

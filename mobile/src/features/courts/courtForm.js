@@ -49,10 +49,16 @@ function findOverlappingWeekday(hours) {
 function validateHours(hoursMode, { parent, createError }) {
   const hours = buildHours(parent);
   if (!hours) {
-    return !(parent.isReservable && parent.takesBookings) || createError({ message: 'Set the hours to take bookings in the app.' });
+    return (
+      !(parent.isReservable && parent.takesBookings) ||
+      createError({ message: 'Set the hours to take bookings in the app.' })
+    );
   }
   const weekday = findOverlappingWeekday(hours);
-  return !weekday || createError({ message: `${WEEKDAY_LABELS[weekday]} closes after the next day opens.` });
+  return (
+    !weekday ||
+    createError({ message: `${WEEKDAY_LABELS[weekday]} closes after the next day opens.` })
+  );
 }
 
 function isValidPrice(text, { parent }) {
@@ -64,12 +70,26 @@ function isValidPrice(text, { parent }) {
 export const courtSchema = yup.object({
   name: yup.string().trim().required('Enter a name.'),
   city: yup.object().required('Choose a city.'),
-  coordinates: yup.string().test('coordinates', 'Enter latitude and longitude, like 35.7796, -78.6382.', (text) => Boolean(parseCoordinates(text))),
-  phone: yup.string().trim().test('phone', 'Enter a 10-digit phone number.', (text) => !text || /^1?[2-9]\d{9}$/.test(text.replace(/\D/g, ''))),
-  website: yup.string().trim().matches(/^(https?:\/\/)?[^\s/:]+\.[^\s/:]+(\/\S*)?$/i, {
-    message: 'Enter a web address, like raleighnc.gov.',
-    excludeEmptyString: true,
-  }),
+  coordinates: yup
+    .string()
+    .test('coordinates', 'Enter latitude and longitude, like 35.7796, -78.6382.', (text) =>
+      Boolean(parseCoordinates(text)),
+    ),
+  phone: yup
+    .string()
+    .trim()
+    .test(
+      'phone',
+      'Enter a 10-digit phone number.',
+      (text) => !text || /^1?[2-9]\d{9}$/.test(text.replace(/\D/g, '')),
+    ),
+  website: yup
+    .string()
+    .trim()
+    .matches(/^(https?:\/\/)?[^\s/:]+\.[^\s/:]+(\/\S*)?$/i, {
+      message: 'Enter a web address, like raleighnc.gov.',
+      excludeEmptyString: true,
+    }),
   hoursMode: yup.string().test('hours', validateHours),
   price: yup.string().test('price', 'Enter 0, or a price from $0.50 to $1,000.', isValidPrice),
 });

@@ -12,7 +12,9 @@ function measureRange(values) {
 
 function selectNearestCourts(courts, focus) {
   return [...courts]
-    .sort((first, second) => computeDistanceMiles(focus, first) - computeDistanceMiles(focus, second))
+    .sort(
+      (first, second) => computeDistanceMiles(focus, first) - computeDistanceMiles(focus, second),
+    )
     .slice(0, NEARBY_COURT_COUNT);
 }
 
@@ -24,5 +26,10 @@ export function computeMapRegion(courts, focus) {
   const points = focus ? [focus, ...selectNearestCourts(courts, focus)] : courts;
   const latRange = measureRange(points.map(({ lat }) => lat));
   const lngRange = measureRange(points.map(({ lng }) => lng));
-  return { lat: latRange.center, lng: lngRange.center, latSpan: latRange.span, lngSpan: lngRange.span };
+  return {
+    lat: latRange.center,
+    lng: lngRange.center,
+    latSpan: latRange.span,
+    lngSpan: lngRange.span,
+  };
 }

@@ -9,6 +9,7 @@ import { createGoogleSignIn } from './googleSignIn';
 import { haptics } from './haptics';
 import { imagePicker } from './imagePicker';
 import { keepAwake } from './keepAwake';
+import { map } from './map';
 import { createNotifications } from './notifications';
 import { sharing } from './sharing';
 import { tokenStorage } from './tokenStorage';
@@ -26,6 +27,7 @@ export function createNativeAdapters(config) {
     haptics,
     imagePicker,
     keepAwake,
+    map,
     notifications: createNotifications(),
     sharing,
     tokenStorage,

@@ -53,7 +53,12 @@ export function BookingCancellation({ booking, refetchBooking }) {
   return (
     <Stack>
       {isPaid(booking) && <Notice icon="cash-refund" message={describePolicy(booking)} />}
-      <Button label={isHold ? 'Release this time' : 'Cancel booking'} variant="danger" disabled={isOffline} onPress={confirmCancellation} />
+      <Button
+        label={isHold ? 'Release this time' : 'Cancel booking'}
+        variant="danger"
+        disabled={isOffline}
+        onPress={confirmCancellation}
+      />
     </Stack>
   );
 }

@@ -1,4 +1,14 @@
-import { Card, DetailRow, Divider, Icon, Row, Stack, SurfaceCover, Text, Touchable } from '../../../components';
+import {
+  Card,
+  DetailRow,
+  Divider,
+  Icon,
+  Row,
+  Stack,
+  SurfaceCover,
+  Text,
+  Touchable,
+} from '../../../components';
 import { formatDate, formatDuration, formatTimeRange, moment } from '../../../utils/dates';
 import { formatPrice } from '../../../utils/money';
 import { CourtContactButtons } from '../../courts/components/CourtContactButtons';
@@ -7,13 +17,21 @@ import { getForeignZoneName } from '../bookingText';
 
 export function BookingTicket({ booking, onOpenCourt }) {
   const { court, startAt, endAt } = booking;
-  const timeParts = [formatTimeRange(startAt, endAt, court.timeZone), getForeignZoneName(startAt, court.timeZone)];
+  const timeParts = [
+    formatTimeRange(startAt, endAt, court.timeZone),
+    getForeignZoneName(startAt, court.timeZone),
+  ];
 
   return (
     <Card gap="md">
       <Touchable label={`${court.name}, ${formatAddress(court)}`} onPress={onOpenCourt}>
         <Row gap="md">
-          <SurfaceCover surface={court.surface} id={court.id} photoUrl={court.photoUrls[0]} size={64} />
+          <SurfaceCover
+            surface={court.surface}
+            id={court.id}
+            photoUrl={court.photoUrls[0]}
+            size={64}
+          />
           <Stack gap={null} flex>
             <Text variant="cardTitle">{court.name}</Text>
             <Text variant="meta" color="textSecondary">

@@ -36,5 +36,10 @@ export function CourtSlotGrid({ court, date, slots, selection, onPressSlot }) {
     };
   });
 
-  return <SlotGrid slots={gridSlots} onPressSlot={({ id }) => onPressSlot(slots.find(({ startAt }) => startAt === id))} />;
+  return (
+    <SlotGrid
+      slots={gridSlots}
+      onPressSlot={({ id }) => onPressSlot(slots.find(({ startAt }) => startAt === id))}
+    />
+  );
 }

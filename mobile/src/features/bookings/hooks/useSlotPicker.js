@@ -1,6 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useCreateBookingMutation, useListCourtSlotsQuery, useUpdateSlotAlertMutation } from '../../../api/generatedApi';
+import {
+  useCreateBookingMutation,
+  useListCourtSlotsQuery,
+  useUpdateSlotAlertMutation,
+} from '../../../api/generatedApi';
 import { useToastMutation } from '../../../api/useToastMutation';
 import { useToast } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
@@ -25,8 +29,12 @@ export function useSlotPicker({ court, days, requestedDate }) {
   const [createBooking] = useToastMutation(useCreateBookingMutation);
   const [updateSlotAlert] = useToastMutation(useUpdateSlotAlertMutation);
 
-  const selectedSlots = (slotsQuery.currentData ?? []).filter((slot) => isSlotSelected(requestedSelection, slot));
-  const isSelectionTaken = selectedSlots.some(({ status }) => ['taken', 'blocked'].includes(status));
+  const selectedSlots = (slotsQuery.currentData ?? []).filter((slot) =>
+    isSlotSelected(requestedSelection, slot),
+  );
+  const isSelectionTaken = selectedSlots.some(({ status }) =>
+    ['taken', 'blocked'].includes(status),
+  );
   // Derived from the current slots, which no longer include one that has started.
   const selection =
     selectedSlots.length === 0 || isSelectionTaken
@@ -43,7 +51,9 @@ export function useSlotPicker({ court, days, requestedDate }) {
     const { error } = await updateSlotAlert({ courtId: court.id, slotAlertUpdate });
     if (!error) {
       const time = formatTime(startAt, court.timeZone);
-      toast.showSuccess(hasAlert ? `Alert off for ${time}.` : `We'll tell you if ${time} opens up.`);
+      toast.showSuccess(
+        hasAlert ? `Alert off for ${time}.` : `We'll tell you if ${time} opens up.`,
+      );
     }
   }
 
@@ -59,7 +69,9 @@ export function useSlotPicker({ court, days, requestedDate }) {
   }
 
   async function bookSelection() {
-    const { data: booking, error } = await createBooking({ bookingCreate: { courtId: court.id, ...selection } });
+    const { data: booking, error } = await createBooking({
+      bookingCreate: { courtId: court.id, ...selection },
+    });
     if (booking || error.code === 'slot_taken') {
       setRequestedSelection(null);
     }
@@ -71,5 +83,14 @@ export function useSlotPicker({ court, days, requestedDate }) {
   }
 
   const totalCents = selectedSlots.length * court.pricePerSlotCents;
-  return { date, changeDate, slotsQuery, selection, isSelectionTaken, totalCents, pressSlot, bookSelection };
+  return {
+    date,
+    changeDate,
+    slotsQuery,
+    selection,
+    isSelectionTaken,
+    totalCents,
+    pressSlot,
+    bookSelection,
+  };
 }

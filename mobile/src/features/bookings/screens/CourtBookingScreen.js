@@ -31,11 +31,18 @@ export function CourtBookingScreen({ route, navigation }) {
         {({ court, isCancellable }) => (
           <>
             <BookingStatusHeader booking={booking} onHoldExpire={query.refetch} />
-            <BookingTicket booking={booking} onOpenCourt={() => navigation.navigate('CourtDetail', { courtId: court.id })} />
+            <BookingTicket
+              booking={booking}
+              onOpenCourt={() => navigation.navigate('CourtDetail', { courtId: court.id })}
+            />
             {isCancellable ? (
               <BookingCancellation booking={booking} refetchBooking={query.refetch} />
             ) : (
-              <Button label="Book another time" disabled={isOffline} onPress={() => navigation.navigate('SlotPicker', { courtId: court.id })} />
+              <Button
+                label="Book another time"
+                disabled={isOffline}
+                onPress={() => navigation.navigate('SlotPicker', { courtId: court.id })}
+              />
             )}
           </>
         )}

@@ -1,4 +1,14 @@
-import { DayStrip, EmptyState, Notice, PriceBar, QueryState, Row, Screen, Skeleton, Stack } from '../../../components';
+import {
+  DayStrip,
+  EmptyState,
+  Notice,
+  PriceBar,
+  QueryState,
+  Row,
+  Screen,
+  Skeleton,
+  Stack,
+} from '../../../components';
 import { useIsOffline } from '../../../services/connectivity';
 import { formatPrice } from '../../../utils/money';
 import { formatSlotUnit } from '../../courts/courtText';
@@ -10,7 +20,11 @@ import { useSlotPicker } from '../hooks/useSlotPicker';
 
 const TITLE = 'Pick a time';
 const OFFLINE_MESSAGE = "You're offline. Booking needs a connection.";
-const NO_SLOTS = { icon: 'calendar-remove-outline', title: 'No times on this day', message: 'Pick another day above.' };
+const NO_SLOTS = {
+  icon: 'calendar-remove-outline',
+  title: 'No times on this day',
+  message: 'Pick another day above.',
+};
 
 function SlotsSkeleton() {
   return (
@@ -30,7 +44,10 @@ function SlotsSkeleton() {
 
 function getPriceBarText({ selection, isSelectionTaken, totalCents }, court) {
   if (selection) {
-    return { caption: formatShortPeriod(selection, court.timeZone), price: formatPrice(totalCents) };
+    return {
+      caption: formatShortPeriod(selection, court.timeZone),
+      price: formatPrice(totalCents),
+    };
   }
   return {
     caption: isSelectionTaken ? 'That time was just taken' : 'Pick one or more times',
@@ -66,12 +83,30 @@ function SlotPicker({ court, days, requestedDate }) {
       priceBar={<PriceBar {...getPriceBarText(picker, court)} action={action} />}
     >
       <DayStrip days={stripDays} value={picker.date} onChange={picker.changeDate} />
-      {zoneName ? <Notice tone="info" icon="earth" message={`Times are local to the court (${zoneName}).`} /> : null}
-      <QueryState query={picker.slotsQuery} skeleton={<SlotsSkeleton />} isEmpty={() => slots.length === 0} empty={NO_SLOTS}>
-        {() => <CourtSlotGrid court={court} date={picker.date} slots={slots} selection={picker.selection} onPressSlot={picker.pressSlot} />}
+      {zoneName ? (
+        <Notice tone="info" icon="earth" message={`Times are local to the court (${zoneName}).`} />
+      ) : null}
+      <QueryState
+        query={picker.slotsQuery}
+        skeleton={<SlotsSkeleton />}
+        isEmpty={() => slots.length === 0}
+        empty={NO_SLOTS}
+      >
+        {() => (
+          <CourtSlotGrid
+            court={court}
+            date={picker.date}
+            slots={slots}
+            selection={picker.selection}
+            onPressSlot={picker.pressSlot}
+          />
+        )}
       </QueryState>
       {slots.some(({ status }) => status === 'taken') && (
-        <Notice icon="bell-plus-outline" message="Tap a booked time and we'll tell you if it opens up." />
+        <Notice
+          icon="bell-plus-outline"
+          message="Tap a booked time and we'll tell you if it opens up."
+        />
       )}
     </Screen>
   );
@@ -89,13 +124,19 @@ export function SlotPickerScreen({ route, navigation }) {
   }
   return (
     <Screen title={TITLE} subtitle={court?.name} offlineMessage={OFFLINE_MESSAGE}>
-      <QueryState query={court?.isBookable ? availabilityQuery : courtQuery} skeleton={<SlotsSkeleton />}>
+      <QueryState
+        query={court?.isBookable ? availabilityQuery : courtQuery}
+        skeleton={<SlotsSkeleton />}
+      >
         {() => (
           <EmptyState
             icon="calendar-remove-outline"
             title="No bookings here"
             message="This court isn't taking bookings in the app."
-            action={{ label: 'View court', onPress: () => navigation.popTo('CourtDetail', { courtId }) }}
+            action={{
+              label: 'View court',
+              onPress: () => navigation.popTo('CourtDetail', { courtId }),
+            }}
           />
         )}
       </QueryState>

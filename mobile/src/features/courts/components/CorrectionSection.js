@@ -24,18 +24,29 @@ export function CorrectionSection({ courtId }) {
   return (
     <>
       <ListGroup>
-        <ListRow icon="pencil-outline" title="Suggest a correction" subtitle="Something missing or out of date?" onPress={() => setIsSheetVisible(true)} />
+        <ListRow
+          icon="pencil-outline"
+          title="Suggest a correction"
+          subtitle="Something missing or out of date?"
+          onPress={() => setIsSheetVisible(true)}
+        />
       </ListGroup>
       <BottomSheet
         visible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
         title="Suggest a correction"
-        footer={<Button label="Send" disabled={isOffline || !message.trim()} onPress={sendCorrection} />}
+        footer={
+          <Button label="Send" disabled={isOffline || !message.trim()} onPress={sendCorrection} />
+        }
       >
         <TextField
           label="What should change?"
           placeholder="It has lights now, and closes at 10 PM."
-          hint={isOffline ? "You can send this when you're back online." : 'An admin reviews every suggestion.'}
+          hint={
+            isOffline
+              ? "You can send this when you're back online."
+              : 'An admin reviews every suggestion.'
+          }
           multiline
           maxLength={1000}
           value={message}

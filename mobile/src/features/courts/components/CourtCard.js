@@ -12,7 +12,12 @@ const MAX_AMENITY_ICON_COUNT = 3;
 function Cover({ court, onShowOnMap }) {
   const styles = useStyles();
   const cover = (
-    <SurfaceCover surface={court.surface} id={court.id} photoUrl={court.photoUrls[0]} size={COVER_SIZE} />
+    <SurfaceCover
+      surface={court.surface}
+      id={court.id}
+      photoUrl={court.photoUrls[0]}
+      size={COVER_SIZE}
+    />
   );
 
   if (!onShowOnMap) {

@@ -11,13 +11,23 @@ export function CourtContactButtons({ court: { lat, lng, phone, website } }) {
   const buttons = [
     { label: 'Directions', icon: 'directions', onPress: () => openDirections({ lat, lng }) },
     phone && { label: 'Call', icon: 'phone-outline', onPress: () => callCourt(phone) },
-    website && { label: 'Website', icon: 'web', onPress: () => openUrl(website, "The website couldn't be opened.") },
+    website && {
+      label: 'Website',
+      icon: 'web',
+      onPress: () => openUrl(website, "The website couldn't be opened."),
+    },
   ].filter(Boolean);
 
   return (
     <Row wrap>
       {buttons.map((button) => (
-        <Button key={button.label} variant="secondary" size="small" style={styles.button} {...button} />
+        <Button
+          key={button.label}
+          variant="secondary"
+          size="small"
+          style={styles.button}
+          {...button}
+        />
       ))}
     </Row>
   );

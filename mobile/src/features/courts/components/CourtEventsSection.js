@@ -9,7 +9,11 @@ const PAGE_SIZE = 3;
 function EventList({ query }) {
   if (query.currentData === undefined) {
     return query.error ? (
-      <Notice icon="calendar-alert" message={getErrorMessage(query.error)} action={{ label: 'Retry', onPress: query.refetch }} />
+      <Notice
+        icon="calendar-alert"
+        message={getErrorMessage(query.error)}
+        action={{ label: 'Retry', onPress: query.refetch }}
+      />
     ) : (
       <SkeletonList count={1} />
     );
@@ -22,7 +26,14 @@ function EventList({ query }) {
       {query.items.map((event) => (
         <EventCard key={event.id} event={event} />
       ))}
-      {query.hasNextPage && <Button label="Show more events" variant="secondary" size="small" onPress={() => query.fetchNextPage()} />}
+      {query.hasNextPage && (
+        <Button
+          label="Show more events"
+          variant="secondary"
+          size="small"
+          onPress={() => query.fetchNextPage()}
+        />
+      )}
     </Stack>
   );
 }

@@ -1,4 +1,13 @@
-import { Card, Chip, ListGroup, ListRow, Row, SectionHeader, Stack, Text } from '../../../components';
+import {
+  Card,
+  Chip,
+  ListGroup,
+  ListRow,
+  Row,
+  SectionHeader,
+  Stack,
+  Text,
+} from '../../../components';
 import { toZonedMoment } from '../../../utils/dates';
 import { formatDailyHours, listAmenities, WEEKDAY_LABELS } from '../courtText';
 import { useCurrentTime } from '../hooks/useCurrentTime';
@@ -19,7 +28,12 @@ export function AmenitiesSection({ court }) {
         </Row>
       ) : (
         <ListGroup>
-          <ListRow icon="bag-personal-outline" tone="neutral" title="Amenities not listed" subtitle="Bring water and a net, just in case." />
+          <ListRow
+            icon="bag-personal-outline"
+            tone="neutral"
+            title="Amenities not listed"
+            subtitle="Bring water and a net, just in case."
+          />
         </ListGroup>
       )}
     </Stack>
@@ -62,7 +76,12 @@ export function HoursSection({ court }) {
         <WeeklyHours court={court} />
       ) : (
         <ListGroup>
-          <ListRow icon="clock-outline" tone="neutral" title={court.hoursNote ? 'Usual hours' : 'Hours not listed'} subtitle={court.hoursNote ?? advice} />
+          <ListRow
+            icon="clock-outline"
+            tone="neutral"
+            title={court.hoursNote ? 'Usual hours' : 'Hours not listed'}
+            subtitle={court.hoursNote ?? advice}
+          />
         </ListGroup>
       )}
     </Stack>

@@ -9,10 +9,20 @@ export function CourtGallery({ court: { id, surface, photoUrls } }) {
   const [photoIndex, setPhotoIndex] = useState(0);
 
   if (photoUrls.length < 2) {
-    return <SurfaceCover surface={surface} id={id} photoUrl={photoUrls[0]} style={StyleSheet.absoluteFill} />;
+    return (
+      <SurfaceCover
+        surface={surface}
+        id={id}
+        photoUrl={photoUrls[0]}
+        style={StyleSheet.absoluteFill}
+      />
+    );
   }
   return (
-    <View style={StyleSheet.absoluteFill} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View
+      style={StyleSheet.absoluteFill}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       <FlatList
         horizontal
         pagingEnabled
@@ -21,8 +31,17 @@ export function CourtGallery({ court: { id, surface, photoUrls } }) {
         showsHorizontalScrollIndicator={false}
         data={photoUrls}
         keyExtractor={(url) => url}
-        renderItem={({ item }) => <SurfaceCover surface={surface} id={id} photoUrl={item} style={[styles.photo, { width }]} />}
-        onScroll={({ nativeEvent }) => setPhotoIndex(Math.round(nativeEvent.contentOffset.x / width))}
+        renderItem={({ item }) => (
+          <SurfaceCover
+            surface={surface}
+            id={id}
+            photoUrl={item}
+            style={[styles.photo, { width }]}
+          />
+        )}
+        onScroll={({ nativeEvent }) =>
+          setPhotoIndex(Math.round(nativeEvent.contentOffset.x / width))
+        }
         scrollEventThrottle={100}
       />
       <View style={styles.counter}>

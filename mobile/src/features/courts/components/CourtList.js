@@ -40,10 +40,20 @@ export function CourtList({ search, location, selectedId, onOpen, onShowOnMap })
       ref={listRef}
       query={query}
       items={courts}
-      header={['checking', 'granted'].includes(location.status) ? null : <LocationNotice location={location} />}
+      header={
+        ['checking', 'granted'].includes(location.status) ? null : (
+          <LocationNotice location={location} />
+        )
+      }
       renderItem={({ item, index }) => (
         <Stack gap="lg">
-          <CourtCard court={item} now={now} isSelected={item.id === selectedId} onOpen={onOpen} onShowOnMap={onShowOnMap} />
+          <CourtCard
+            court={item}
+            now={now}
+            isSelected={item.id === selectedId}
+            onOpen={onOpen}
+            onShowOnMap={onShowOnMap}
+          />
           {index === courts.length - 1 && <DataCredits />}
         </Stack>
       )}

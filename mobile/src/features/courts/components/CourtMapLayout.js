@@ -50,7 +50,10 @@ export function CourtMapLayout({ search, location, onOpen }) {
   );
 
   return (
-    <View style={styles.screen} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+    <View
+      style={styles.screen}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
       <MapView
         region={region}
         markers={search.courts}
@@ -60,12 +63,30 @@ export function CourtMapLayout({ search, location, onOpen }) {
         insets={{ top: offsets.expanded, bottom: height - mapBottom }}
         Pin={CourtPin}
       />
-      <View style={{ marginTop: insets.top }} onLayout={({ nativeEvent }) => setSearchBarHeight(nativeEvent.layout.height)}>
-        <CourtSearchBar search={search} location={location} onFocus={() => setPosition('expanded')} />
+      <View
+        style={{ marginTop: insets.top }}
+        onLayout={({ nativeEvent }) => setSearchBarHeight(nativeEvent.layout.height)}
+      >
+        <CourtSearchBar
+          search={search}
+          location={location}
+          onFocus={() => setPosition('expanded')}
+        />
       </View>
-      <DraggablePanel offsets={offsets} position={position} onPositionChange={setPosition} header={<CourtCountHeader search={search} location={location} />}>
+      <DraggablePanel
+        offsets={offsets}
+        position={position}
+        onPositionChange={setPosition}
+        header={<CourtCountHeader search={search} location={location} />}
+      >
         <OfflineBanner />
-        <CourtList search={search} location={location} selectedId={selectedId} onOpen={openCourt} onShowOnMap={selectCourt} />
+        <CourtList
+          search={search}
+          location={location}
+          selectedId={selectedId}
+          onOpen={openCourt}
+          onShowOnMap={selectCourt}
+        />
       </DraggablePanel>
     </View>
   );

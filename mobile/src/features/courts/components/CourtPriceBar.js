@@ -26,7 +26,11 @@ export function BookingBar({ court }) {
 
   return (
     <PriceBar
-      caption={isOffline ? 'Booking needs a connection' : describeAvailability(availability, court.timeZone)}
+      caption={
+        isOffline
+          ? 'Booking needs a connection'
+          : describeAvailability(availability, court.timeZone)
+      }
       price={formatPrice(court.pricePerSlotCents)}
       unit={court.pricePerSlotCents > 0 ? formatSlotUnit(court.slotMinutes) : null}
       action={{
@@ -46,7 +50,12 @@ export function CallBar({ phone }) {
     <PriceBar
       caption="Reserve by phone"
       price={phone}
-      action={{ label: 'Call', accessibilityLabel: 'Call to reserve', icon: 'phone-outline', onPress: () => callCourt(phone) }}
+      action={{
+        label: 'Call',
+        accessibilityLabel: 'Call to reserve',
+        icon: 'phone-outline',
+        onPress: () => callCourt(phone),
+      }}
     />
   );
 }

@@ -25,7 +25,10 @@ function toggleFilter(filters, { name, value }) {
     return { ...filters, [name]: !filters[name] };
   }
   const otherValues = filters[name].filter((other) => other !== value);
-  return { ...filters, [name]: filters[name].includes(value) ? otherValues : [...otherValues, value] };
+  return {
+    ...filters,
+    [name]: filters[name].includes(value) ? otherValues : [...otherValues, value],
+  };
 }
 
 export function CourtSearchBar({ search, location, onFocus }) {
@@ -64,7 +67,12 @@ export function CourtSearchBar({ search, location, onFocus }) {
           />
         ))}
       </ChipRow>
-      <CourtFilterSheet visible={isSheetVisible} onClose={() => setIsSheetVisible(false)} search={search} location={location} />
+      <CourtFilterSheet
+        visible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        search={search}
+        location={location}
+      />
     </Stack>
   );
 }

@@ -20,7 +20,10 @@ export function CourtSummary({ court }) {
           <Badge label={SURFACE_LABELS[court.surface]} />
           {court.courtCount ? <Badge label={pluralize(court.courtCount, 'court')} /> : null}
           {status.isOpen !== null && !court.isRetired && (
-            <Badge tone={status.isOpen ? 'success' : 'error'} label={[status.label, status.detail].filter(Boolean).join(' ')} />
+            <Badge
+              tone={status.isOpen ? 'success' : 'error'}
+              label={[status.label, status.detail].filter(Boolean).join(' ')}
+            />
           )}
         </Row>
         <Text variant="headline">{court.name}</Text>

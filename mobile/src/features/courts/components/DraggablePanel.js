@@ -29,10 +29,15 @@ export function DraggablePanel({ offsets, position, onPositionChange, header, ch
     .runOnJS(true)
     .activeOffsetY([-6, 6])
     .onUpdate(({ translationY }) => {
-      top.set(Math.min(Math.max(restingOffset + translationY, offsets.expanded), offsets.collapsed));
+      top.set(
+        Math.min(Math.max(restingOffset + translationY, offsets.expanded), offsets.collapsed),
+      );
     })
     .onEnd(({ velocityY }) => {
-      const nextPosition = findNearestPosition(offsets, top.get() + velocityY * FLICK_PROJECTION_SECONDS);
+      const nextPosition = findNearestPosition(
+        offsets,
+        top.get() + velocityY * FLICK_PROJECTION_SECONDS,
+      );
       top.set(withTiming(offsets[nextPosition]));
       onPositionChange(nextPosition);
     });

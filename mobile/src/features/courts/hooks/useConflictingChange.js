@@ -29,7 +29,11 @@ export function useConflictingChange(onSuccess) {
     visible: conflict.isPending,
     bookings: conflict.bookings,
     onClose: dismissConflict,
-    onConfirm: () => submitChange(conflict.sendChange, conflict.bookings.map(({ id }) => id)),
+    onConfirm: () =>
+      submitChange(
+        conflict.sendChange,
+        conflict.bookings.map(({ id }) => id),
+      ),
   };
   return { submitChange, sheetProps };
 }

@@ -1,5 +1,14 @@
 import { useServerUrl } from '../../../api/useServerUrl';
-import { HeroScreen, IconButton, Notice, QueryState, Screen, Skeleton, SkeletonList, Stack } from '../../../components';
+import {
+  HeroScreen,
+  IconButton,
+  Notice,
+  QueryState,
+  Screen,
+  Skeleton,
+  SkeletonList,
+  Stack,
+} from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
 import { useCurrentUser } from '../../auth/hooks/useCurrentUser';
 import { CorrectionSection } from '../components/CorrectionSection';
@@ -16,7 +25,9 @@ function renderPriceBar(court) {
   if (court.isBookable) {
     return <BookingBar court={court} />;
   }
-  return court.isReservable && court.phone && !court.isRetired ? <CallBar phone={court.phone} /> : null;
+  return court.isReservable && court.phone && !court.isRetired ? (
+    <CallBar phone={court.phone} />
+  ) : null;
 }
 
 function HeaderActions({ court, navigation }) {
@@ -32,9 +43,19 @@ function HeaderActions({ court, navigation }) {
   return (
     <>
       {isAdmin && (
-        <IconButton icon="pencil-outline" label="Edit court" variant="overlay" onPress={() => navigation.navigate('CourtEditor', { courtId: court.id })} />
+        <IconButton
+          icon="pencil-outline"
+          label="Edit court"
+          variant="overlay"
+          onPress={() => navigation.navigate('CourtEditor', { courtId: court.id })}
+        />
       )}
-      <IconButton icon="share-variant-outline" label="Share" variant="overlay" onPress={shareCourt} />
+      <IconButton
+        icon="share-variant-outline"
+        label="Share"
+        variant="overlay"
+        onPress={shareCourt}
+      />
     </>
   );
 }
@@ -65,7 +86,9 @@ export function CourtDetailScreen({ route, navigation }) {
       priceBar={renderPriceBar(court)}
       onRefresh={query.refetch}
     >
-      {court.isRetired && <Notice tone="warning" message="This court is no longer in the directory." />}
+      {court.isRetired && (
+        <Notice tone="warning" message="This court is no longer in the directory." />
+      )}
       <AmenitiesSection court={court} />
       <HoursSection court={court} />
       <AboutSection court={court} />

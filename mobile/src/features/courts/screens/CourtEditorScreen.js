@@ -38,7 +38,16 @@ function CourtEditor({ court, initialTab = 'details' }) {
     );
   }
   return (
-    <Screen {...screenProps} footer={<Button label={court ? 'Save changes' : 'Add court'} disabled={isOffline} onPress={saveCourt} />}>
+    <Screen
+      {...screenProps}
+      footer={
+        <Button
+          label={court ? 'Save changes' : 'Add court'}
+          disabled={isOffline}
+          onPress={saveCourt}
+        />
+      }
+    >
       <CourtFormFields control={form.control} isNew={!court} />
       <ConflictSheet {...sheetProps} timeZone={court?.timeZone} />
     </Screen>

@@ -12,7 +12,10 @@ export function CourtsScreen({ navigation }) {
   const { hasMapKey } = useServices().config;
   const location = useDeviceLocation();
   const search = useCourtSearch(location.coordinates);
-  const openCourt = useCallback((courtId) => navigation.navigate('CourtDetail', { courtId }), [navigation]);
+  const openCourt = useCallback(
+    (courtId) => navigation.navigate('CourtDetail', { courtId }),
+    [navigation],
+  );
 
   if (hasMapKey) {
     return <CourtMapLayout search={search} location={location} onOpen={openCourt} />;

@@ -2,12 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { api, useDeleteCourtBlockMutation } from '../../../../api/generatedApi';
 import { usePagedList } from '../../../../api/usePagedList';
 import { useToastMutation } from '../../../../api/useToastMutation';
-import { Button, IconButton, ListRow, PagedList, SkeletonList, useConfirm } from '../../../../components';
+import {
+  Button,
+  IconButton,
+  ListRow,
+  PagedList,
+  SkeletonList,
+  useConfirm,
+} from '../../../../components';
 import { formatDateTime, formatIsoDate } from '../../../../utils/dates';
 import { formatShortPeriod } from '../../../bookings/bookingText';
 
 function formatBlockPeriod(block, timeZone) {
-  const isSingleDay = formatIsoDate(block.startAt, timeZone) === formatIsoDate(block.endAt, timeZone);
+  const isSingleDay =
+    formatIsoDate(block.startAt, timeZone) === formatIsoDate(block.endAt, timeZone);
   return isSingleDay
     ? formatShortPeriod(block, timeZone)
     : `${formatDateTime(block.startAt, timeZone)} to ${formatDateTime(block.endAt, timeZone)}`;
@@ -17,7 +25,9 @@ export function BlocksTab({ court: { id: courtId, timeZone } }) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const query = usePagedList(api.endpoints.listCourtBlocks, { courtId });
-  const [deleteBlock] = useToastMutation(useDeleteCourtBlockMutation, { successMessage: 'That time can be booked again.' });
+  const [deleteBlock] = useToastMutation(useDeleteCourtBlockMutation, {
+    successMessage: 'That time can be booked again.',
+  });
   const addAction = {
     label: 'Block out time',
     icon: 'plus',
@@ -42,10 +52,21 @@ export function BlocksTab({ court: { id: courtId, timeZone } }) {
           icon="calendar-lock-outline"
           title={item.reason || 'Blocked'}
           subtitle={formatBlockPeriod(item, timeZone)}
-          trailing={<IconButton icon="trash-can-outline" label={`Unblock ${formatBlockPeriod(item, timeZone)}`} onPress={() => confirmDeletion(item)} />}
+          trailing={
+            <IconButton
+              icon="trash-can-outline"
+              label={`Unblock ${formatBlockPeriod(item, timeZone)}`}
+              onPress={() => confirmDeletion(item)}
+            />
+          }
         />
       )}
-      empty={{ icon: 'calendar-lock-outline', title: 'No blocked time', message: 'Keep time free for repairs, leagues or private events.', action: addAction }}
+      empty={{
+        icon: 'calendar-lock-outline',
+        title: 'No blocked time',
+        message: 'Keep time free for repairs, leagues or private events.',
+        action: addAction,
+      }}
     />
   );
 }

@@ -2,7 +2,14 @@ import { useState } from 'react';
 import { api, useRefundBookingMutation } from '../../../../api/generatedApi';
 import { usePagedList } from '../../../../api/usePagedList';
 import { useToastMutation } from '../../../../api/useToastMutation';
-import { Card, PagedList, SegmentedControl, SkeletonList, Text, useConfirm } from '../../../../components';
+import {
+  Card,
+  PagedList,
+  SegmentedControl,
+  SkeletonList,
+  Text,
+  useConfirm,
+} from '../../../../components';
 import { formatMoney } from '../../../../utils/money';
 import { formatShortPeriod } from '../../../bookings/bookingText';
 import { AdminBookingRow } from './AdminBookingRow';
@@ -15,8 +22,13 @@ const PERIOD_OPTIONS = [
 export function BookingsTab({ court }) {
   const confirm = useConfirm();
   const [period, setPeriod] = useState('upcoming');
-  const query = usePagedList(api.endpoints.listCourtBookings, { courtId: court.id, isPast: period === 'past' });
-  const [refundBooking] = useToastMutation(useRefundBookingMutation, { successMessage: 'Booking cancelled.' });
+  const query = usePagedList(api.endpoints.listCourtBookings, {
+    courtId: court.id,
+    isPast: period === 'past',
+  });
+  const [refundBooking] = useToastMutation(useRefundBookingMutation, {
+    successMessage: 'Booking cancelled.',
+  });
   const collectedCents = query.data?.pages[0].collectedCents;
 
   async function confirmRefund(booking) {
@@ -52,11 +64,19 @@ export function BookingsTab({ court }) {
       query={query}
       header={header}
       skeleton={<SkeletonList variant="row" />}
-      renderItem={({ item }) => <AdminBookingRow booking={item} timeZone={court.timeZone} onPress={() => confirmRefund(item)} />}
+      renderItem={({ item }) => (
+        <AdminBookingRow
+          booking={item}
+          timeZone={court.timeZone}
+          onPress={() => confirmRefund(item)}
+        />
+      )}
       empty={{
         icon: 'calendar-blank-outline',
         title: `No ${period} bookings`,
-        message: court.isBookable ? 'Bookings appear here as players make them.' : 'Turn on in-app bookings under Details.',
+        message: court.isBookable
+          ? 'Bookings appear here as players make them.'
+          : 'Turn on in-app bookings under Details.',
       }}
     />
   );

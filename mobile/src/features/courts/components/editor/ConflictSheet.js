@@ -9,13 +9,24 @@ export function ConflictSheet({ visible, bookings, timeZone, onClose, onConfirm 
     .reduce((total, { amountCents }) => total + amountCents, 0);
   const footer = (
     <>
-      <Button variant="danger" label={refundCents > 0 ? `Cancel and refund ${formatMoney(refundCents)}` : 'Cancel them and save'} onPress={onConfirm} />
+      <Button
+        variant="danger"
+        label={
+          refundCents > 0 ? `Cancel and refund ${formatMoney(refundCents)}` : 'Cancel them and save'
+        }
+        onPress={onConfirm}
+      />
       <Button variant="secondary" label="Keep the bookings" onPress={onClose} />
     </>
   );
 
   return (
-    <BottomSheet visible={visible} onClose={onClose} title={`This cancels ${pluralize(bookings.length, 'booking')}`} footer={footer}>
+    <BottomSheet
+      visible={visible}
+      onClose={onClose}
+      title={`This cancels ${pluralize(bookings.length, 'booking')}`}
+      footer={footer}
+    >
       <Text color="textSecondary">Each player is told, and refunded in full.</Text>
       <ListGroup>
         {bookings.map((booking) => (

@@ -1,22 +1,63 @@
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { FormChipGroup, FormMoneyField, FormStepper, FormSwitchRow, FormTextField, ListGroup, PickerField, SectionHeader, Stack } from '../../../../components';
+import {
+  FormChipGroup,
+  FormMoneyField,
+  FormStepper,
+  FormSwitchRow,
+  FormTextField,
+  ListGroup,
+  PickerField,
+  SectionHeader,
+  Stack,
+} from '../../../../components';
 import { formatDuration } from '../../../../utils/dates';
 import { SURFACE_LABELS, toOptions } from '../../../../utils/labels';
 import { CityPicker, formatCity } from '../../../auth/components/CityPicker';
 import { AMENITY_OPTIONS } from '../../courtText';
 import { HoursFields } from './HoursFields';
 
-const SLOT_OPTIONS = [30, 45, 60, 90, 120].map((minutes) => ({ value: minutes, label: formatDuration(minutes) }));
+const SLOT_OPTIONS = [30, 45, 60, 90, 120].map((minutes) => ({
+  value: minutes,
+  label: formatDuration(minutes),
+}));
 
 function BasicFields({ control }) {
   return (
     <Stack gap="lg">
-      <FormTextField control={control} name="name" label="Name" maxLength={60} autoCapitalize="words" />
-      <FormChipGroup control={control} name="surface" label="Surface" options={toOptions(SURFACE_LABELS)} />
-      <FormChipGroup control={control} name="amenities" label="Amenities" multiple options={AMENITY_OPTIONS} />
-      <FormStepper control={control} name="courtCount" label="Number of courts" formatValue={(count) => (count === 0 ? '–' : String(count))} />
-      <FormTextField control={control} name="description" label="Description" multiline maxLength={1000} />
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        maxLength={60}
+        autoCapitalize="words"
+      />
+      <FormChipGroup
+        control={control}
+        name="surface"
+        label="Surface"
+        options={toOptions(SURFACE_LABELS)}
+      />
+      <FormChipGroup
+        control={control}
+        name="amenities"
+        label="Amenities"
+        multiple
+        options={AMENITY_OPTIONS}
+      />
+      <FormStepper
+        control={control}
+        name="courtCount"
+        label="Number of courts"
+        formatValue={(count) => (count === 0 ? '–' : String(count))}
+      />
+      <FormTextField
+        control={control}
+        name="description"
+        label="Description"
+        multiline
+        maxLength={1000}
+      />
     </Stack>
   );
 }
@@ -28,7 +69,13 @@ function LocationFields({ control }) {
   return (
     <Stack>
       <SectionHeader title="Location and contact" />
-      <FormTextField control={control} name="address" label="Street address" maxLength={200} autoCapitalize="words" />
+      <FormTextField
+        control={control}
+        name="address"
+        label="Street address"
+        maxLength={200}
+        autoCapitalize="words"
+      />
       <PickerField
         label="City"
         icon="map-marker-outline"
@@ -37,7 +84,11 @@ function LocationFields({ control }) {
         error={fieldState.error?.message}
         onPress={() => setIsPickerVisible(true)}
       />
-      <CityPicker visible={isPickerVisible} onClose={() => setIsPickerVisible(false)} onSelect={field.onChange} />
+      <CityPicker
+        visible={isPickerVisible}
+        onClose={() => setIsPickerVisible(false)}
+        onSelect={field.onChange}
+      />
       <FormTextField
         control={control}
         name="coordinates"
@@ -48,27 +99,60 @@ function LocationFields({ control }) {
         maxLength={60}
       />
       <FormTextField control={control} name="phone" label="Phone" inputMode="tel" maxLength={30} />
-      <FormTextField control={control} name="website" label="Website" inputMode="url" autoCapitalize="none" autoCorrect={false} maxLength={300} />
+      <FormTextField
+        control={control}
+        name="website"
+        label="Website"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        maxLength={300}
+      />
     </Stack>
   );
 }
 
 function BookingFields({ control }) {
-  const [isReservable, takesBookings] = useWatch({ control, name: ['isReservable', 'takesBookings'] });
+  const [isReservable, takesBookings] = useWatch({
+    control,
+    name: ['isReservable', 'takesBookings'],
+  });
 
   return (
     <Stack>
       <SectionHeader title="Booking" />
       <ListGroup>
-        <FormSwitchRow control={control} name="isReservable" icon="calendar-check-outline" title="Reservable" subtitle="Otherwise it's listed as open play." />
+        <FormSwitchRow
+          control={control}
+          name="isReservable"
+          icon="calendar-check-outline"
+          title="Reservable"
+          subtitle="Otherwise it's listed as open play."
+        />
         {isReservable && (
-          <FormSwitchRow control={control} name="takesBookings" icon="credit-card-outline" title="Take bookings in the app" subtitle="For one physical court, once the venue has agreed." />
+          <FormSwitchRow
+            control={control}
+            name="takesBookings"
+            icon="credit-card-outline"
+            title="Take bookings in the app"
+            subtitle="For one physical court, once the venue has agreed."
+          />
         )}
       </ListGroup>
       {isReservable && takesBookings && (
         <>
-          <FormChipGroup control={control} name="slotMinutes" label="Slot length" options={SLOT_OPTIONS} />
-          <FormMoneyField control={control} name="price" label="Price per slot" hint="A new price applies to new bookings." />
+          <FormChipGroup
+            control={control}
+            name="slotMinutes"
+            label="Slot length"
+            options={SLOT_OPTIONS}
+          />
+          <FormMoneyField
+            control={control}
+            name="price"
+            label="Price per slot"
+            hint="A new price applies to new bookings."
+          />
         </>
       )}
     </Stack>
@@ -84,7 +168,13 @@ export function CourtFormFields({ control, isNew }) {
       <BookingFields control={control} />
       {!isNew && (
         <ListGroup>
-          <FormSwitchRow control={control} name="isRetired" icon="archive-outline" title="Retire this court" subtitle="It leaves the directory. You can bring it back." />
+          <FormSwitchRow
+            control={control}
+            name="isRetired"
+            icon="archive-outline"
+            title="Retire this court"
+            subtitle="It leaves the directory. You can bring it back."
+          />
         </ListGroup>
       )}
     </Stack>

@@ -1,5 +1,14 @@
 import { useWatch } from 'react-hook-form';
-import { Card, FormChipGroup, FormSwitchRow, FormTextField, FormTimeField, Row, SectionHeader, Stack } from '../../../../components';
+import {
+  Card,
+  FormChipGroup,
+  FormSwitchRow,
+  FormTextField,
+  FormTimeField,
+  Row,
+  SectionHeader,
+  Stack,
+} from '../../../../components';
 import { makeStyles } from '../../../../theme';
 import { WEEKDAY_LABELS } from '../../courtText';
 
@@ -24,7 +33,12 @@ function WeekdayFields({ control, weekday }) {
 
   return (
     <Card padding={null} gap={null}>
-      <FormSwitchRow control={control} name={`days.${weekday}.isOpen`} title={WEEKDAY_LABELS[weekday]} subtitle={isOpen ? null : 'Closed'} />
+      <FormSwitchRow
+        control={control}
+        name={`days.${weekday}.isOpen`}
+        title={WEEKDAY_LABELS[weekday]}
+        subtitle={isOpen ? null : 'Closed'}
+      />
       {isOpen && <TimeFields control={control} weekday={weekday} style={styles.times} />}
     </Card>
   );
@@ -36,10 +50,28 @@ export function HoursFields({ control }) {
   return (
     <Stack>
       <SectionHeader title="Hours" />
-      <FormChipGroup control={control} name="hoursMode" options={HOURS_MODE_OPTIONS} hint={hoursMode === 'unknown' ? null : "In the court's time zone. Closing can be after midnight."} />
+      <FormChipGroup
+        control={control}
+        name="hoursMode"
+        options={HOURS_MODE_OPTIONS}
+        hint={
+          hoursMode === 'unknown'
+            ? null
+            : "In the court's time zone. Closing can be after midnight."
+        }
+      />
       {hoursMode === 'daily' && <TimeFields control={control} weekday="mon" />}
-      {hoursMode === 'weekly' && Object.keys(WEEKDAY_LABELS).map((weekday) => <WeekdayFields key={weekday} control={control} weekday={weekday} />)}
-      <FormTextField control={control} name="hoursNote" label="Note on hours" placeholder="Sunrise to sunset" maxLength={200} />
+      {hoursMode === 'weekly' &&
+        Object.keys(WEEKDAY_LABELS).map((weekday) => (
+          <WeekdayFields key={weekday} control={control} weekday={weekday} />
+        ))}
+      <FormTextField
+        control={control}
+        name="hoursNote"
+        label="Note on hours"
+        placeholder="Sunrise to sunset"
+        maxLength={200}
+      />
     </Stack>
   );
 }

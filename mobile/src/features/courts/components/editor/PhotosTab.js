@@ -1,8 +1,19 @@
 import { View } from 'react-native';
 import { createImageFormData } from '../../../../api/createImageFormData';
-import { useAddCourtPhotoMutation, useRemoveCourtPhotoMutation } from '../../../../api/generatedApi';
+import {
+  useAddCourtPhotoMutation,
+  useRemoveCourtPhotoMutation,
+} from '../../../../api/generatedApi';
 import { useToastMutation } from '../../../../api/useToastMutation';
-import { Button, EmptyState, IconButton, ScrollContent, SurfaceCover, useConfirm, useToast } from '../../../../components';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  ScrollContent,
+  SurfaceCover,
+  useConfirm,
+  useToast,
+} from '../../../../components';
 import { useIsOffline } from '../../../../services/connectivity';
 import { useServices } from '../../../../services/ServicesContext';
 import { makeStyles } from '../../../../theme';
@@ -36,7 +47,12 @@ export function PhotosTab({ court }) {
   if (court.photoUrls.length === 0) {
     return (
       <ScrollContent>
-        <EmptyState icon="image-outline" title="No photos yet" message="Players see a drawn cover until you add one." action={addAction} />
+        <EmptyState
+          icon="image-outline"
+          title="No photos yet"
+          message="Players see a drawn cover until you add one."
+          action={addAction}
+        />
       </ScrollContent>
     );
   }
@@ -47,7 +63,13 @@ export function PhotosTab({ court }) {
         <View key={url}>
           <SurfaceCover surface={court.surface} id={court.id} photoUrl={url} style={styles.photo} />
           <View style={styles.removeButton}>
-            <IconButton icon="trash-can-outline" label={`Remove photo ${index + 1}`} variant="overlay" disabled={isOffline} onPress={() => confirmRemoval(url)} />
+            <IconButton
+              icon="trash-can-outline"
+              label={`Remove photo ${index + 1}`}
+              variant="overlay"
+              disabled={isOffline}
+              onPress={() => confirmRemoval(url)}
+            />
           </View>
         </View>
       ))}
