@@ -9,6 +9,8 @@ const NORTH_CAROLINA_FIPS_PREFIX = '37';
 const NEIGHBOR_STATE_IDS = ['13', '21', '45', '47', '51', '54'];
 const STREET_BLOCK_DEGREES = 0.024;
 const STREET_MIN_SCALE = 700;
+const MAX_STREET_WIDTH = 3;
+const STREET_WIDTH_PER_BLOCK = 0.035;
 const STREET_GRID_ORIGIN = { lat: 35.78, lng: -78.64 };
 
 function selectFeatures(collection, isIncluded) {
@@ -61,7 +63,7 @@ export function Basemap({ size, project, pixelsPerDegree }) {
             d="M0 .1H3M0 1.3H2.2M.9 2.1H3M.1 0V3M.9 1.3V3M1.3 0V1.3M2.2 0V2.1"
             transform={`scale(${blockSize})`}
             stroke={colors.road}
-            strokeWidth={2 / blockSize}
+            strokeWidth={Math.min(STREET_WIDTH_PER_BLOCK, MAX_STREET_WIDTH / blockSize)}
           />
         </Pattern>
       </Defs>

@@ -3,7 +3,7 @@ import { computeDistanceMiles } from '../../utils/distance';
 const NORTH_CAROLINA = { lat: 35.4, lng: -79.6, latSpan: 3, lngSpan: 7.5 };
 const NEARBY_COURT_COUNT = 6;
 const MIN_SPAN_DEGREES = 0.04;
-const MARGIN_FACTOR = 1.35;
+const MARGIN_FACTOR = 1.45;
 
 function measureRange(values) {
   const [min, max] = [Math.min(...values), Math.max(...values)];
