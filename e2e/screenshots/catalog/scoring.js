@@ -1,11 +1,10 @@
-async function findLiveEventMatch(api, status) {
-  const { items: events } = await api.get('/api/me/organized-events', { phase: 'live' });
-  const draws = await Promise.all(events.map(({ id }) => api.get(`/api/events/${id}/draw`)));
-  return draws.flatMap((draw) => draw.matches).find((match) => match.status === status);
-}
+import { findDemoEvent } from '../../support/events.js';
 
-const getScoringLink = (status) => async (api) =>
-  `matches/${(await findLiveEventMatch(api, status)).id}/scoring`;
+const getScoringLink = (status) => async (api) => {
+  const event = await findDemoEvent(api, 'Oak City Sand Open');
+  const { matches } = await api.get(`/api/events/${event.id}/draw`);
+  return `matches/${matches.find((match) => match.status === status).id}/scoring`;
+};
 
 export default [
   { name: 'scoring-points', login: 'omar', link: getScoringLink('live') },
@@ -15,5 +14,10 @@ export default [
     link: getScoringLink('live'),
     act: (page) => page.getByRole('radio', { name: 'Enter sets' }).click(),
   },
-  { name: 'scoring-correction', login: 'omar', link: getScoringLink('final'), states: ['loaded', 'small'] },
+  {
+    name: 'scoring-correction',
+    login: 'omar',
+    link: getScoringLink('final'),
+    states: ['loaded', 'small'],
+  },
 ];
