@@ -67,7 +67,10 @@ export const test = baseTest.extend({
   openApp: async ({ baseURL, browser, browserContexts, clock }, use) => {
     const pageErrors = [];
     await use(
-      async (user, { link, screen, params, location, beforeLoad, ...contextOptions } = {}) => {
+      async (
+        user,
+        { link, screen, params, location, beforeLoad, apiUrl = baseURL, ...contextOptions } = {},
+      ) => {
         const context = await browser.newContext(contextOptions);
         browserContexts.push(context);
         await clock.synchronizeContext(context);
@@ -75,7 +78,7 @@ export const test = baseTest.extend({
         page.on('pageerror', (error) => pageErrors.push(error.stack || error.message));
         await trackSockets(page);
         await beforeLoad?.(page);
-        await page.goto(buildPreviewUrl({ api: baseURL, token: user?.token, link, location }));
+        await page.goto(buildPreviewUrl({ api: apiUrl, token: user?.token, link, location }));
         if (screen) {
           await navigateToScreen(page, screen, params);
         }

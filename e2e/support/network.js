@@ -1,16 +1,33 @@
+const EVENT_PACKET_PREFIX = '42';
+const ACKNOWLEDGEMENT_PACKET_PREFIX = '43';
+
 const connectionsByPage = new WeakMap();
 
 /** Proxies the page's Socket.IO connections, since offline emulation leaves WebSockets open. */
 export async function trackSockets(page) {
-  const connections = { isOffline: false, sockets: [] };
+  const connections = { isOffline: false, dropsAcknowledgement: false, sockets: [] };
   connectionsByPage.set(page, connections);
   await page.routeWebSocket(/\/socket\.io\//, async (socket) => {
     if (connections.isOffline) {
       await socket.close();
-    } else {
-      connections.sockets.push(socket, socket.connectToServer());
+      return;
     }
+    const server = socket.connectToServer();
+    connections.sockets.push(socket, server);
+    server.onMessage((packet) => {
+      if (connections.dropsAcknowledgement && packet.startsWith(ACKNOWLEDGEMENT_PACKET_PREFIX)) {
+        connections.dropsAcknowledgement = false;
+        socket.close();
+      } else if (!connections.dropsAcknowledgement || !packet.startsWith(EVENT_PACKET_PREFIX)) {
+        socket.send(packet);
+      }
+    });
   });
+}
+
+/** Drops the server's events until its next acknowledgement, then drops that and the connection. */
+export function dropNextAcknowledgement(page) {
+  connectionsByPage.get(page).dropsAcknowledgement = true;
 }
 
 export async function goOffline(page) {

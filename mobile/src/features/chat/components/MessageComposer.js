@@ -33,6 +33,7 @@ export function MessageComposer({ threadId }) {
       <Row align="flex-end">
         <TextInput
           multiline
+          rows={text === '' ? 1 : undefined}
           aria-label="Message"
           placeholder="Message"
           placeholderTextColor={colors.textTertiary}

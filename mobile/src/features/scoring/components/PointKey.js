@@ -1,12 +1,11 @@
 import { View } from 'react-native';
 import { BallMark, Icon, Row, Text, Touchable } from '../../../components';
-import { makeStyles, useTheme } from '../../../theme';
+import { makeStyles } from '../../../theme';
 
 const STAKE_LABELS = { set: 'Set point', match: 'Match point' };
 
 export function PointKey({ side, name, points, isServing, pointAtStake, disabled, onPress }) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const isAccent = side === 'a';
   const color = isAccent ? 'onAccent' : 'text';
 
@@ -23,7 +22,7 @@ export function PointKey({ side, name, points, isServing, pointAtStake, disabled
         </Text>
         {isServing && (
           <Row gap="xs">
-            <BallMark size={14} color={colors[color]} />
+            <BallMark size={14} color={color} />
             <Text variant="metaStrong" color={color}>
               Serving
             </Text>

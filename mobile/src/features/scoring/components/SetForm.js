@@ -60,7 +60,6 @@ export function SetForm({ match, setIndex, disabled, onSave, onDirtyChange }) {
       {!isSaved && (
         <Button
           size="small"
-          variant="secondary"
           label={`Save set ${setIndex + 1}`}
           disabled={disabled}
           loading={isSubmitting}
