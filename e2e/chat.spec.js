@@ -1,6 +1,6 @@
 import { API_PORT } from '../scripts/environment.js';
 import { startApiServer } from './support/apiServer.js';
-import { createCertifiedCoach } from './support/coaching.js';
+import { createCertifiedCoach } from './support/coaches.js';
 import { expect, test } from './support/fixtures.js';
 import { dropNextAcknowledgement, goOffline, goOnline } from './support/network.js';
 
