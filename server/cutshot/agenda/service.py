@@ -4,7 +4,7 @@ from dataclasses import replace
 from datetime import datetime
 from uuid import UUID
 
-from cutshot.agenda import booking_items, event_items
+from cutshot.agenda import booking_items, event_items, session_items
 from cutshot.agenda.schemas import ACTION_STATUSES, AgendaItem, UpcomingAgendaResponse
 from cutshot.context import Context
 from cutshot.core.pagination import Page, PageRequest, encode_cursor
@@ -20,6 +20,7 @@ async def get_upcoming_agenda(context: Context, user_id: UUID) -> UpcomingAgenda
     items = [
         *await event_items.list_upcoming_items(context, user_id, MAX_UPCOMING_ITEM_COUNT),
         *await booking_items.list_upcoming_items(context, user_id, MAX_UPCOMING_ITEM_COUNT),
+        *await session_items.list_upcoming_items(context, user_id, MAX_UPCOMING_ITEM_COUNT),
     ]
     # An overdue hold keeps its status until a job or a write expires it.
     items = [item for item in items if item.payment_due_at is None or item.payment_due_at > context.now]
@@ -37,6 +38,7 @@ async def list_past_items(context: Context, user_id: UUID, page: PageRequest) ->
     items = [
         *await event_items.list_past_items(context, user_id, source_page),
         *await booking_items.list_past_items(context, user_id, source_page),
+        *await session_items.list_past_items(context, user_id, source_page),
     ]
     items.sort(key=get_sort_key, reverse=True)
     next_cursor = encode_cursor(get_sort_key(items[page.limit - 1])) if len(items) > page.limit else None

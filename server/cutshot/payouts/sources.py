@@ -1,13 +1,27 @@
 """The events and coach sessions whose payments are paid out, as one relation."""
 
-from sqlalchemy import select
+from sqlalchemy import literal, select, union_all
 
+from cutshot.coaching.models import CoachSession, CoachSessionStatus
 from cutshot.events.models import Event, EventStatus
+from cutshot.users.models import User
 
-SOURCES = select(
-    Event.id,
-    Event.name.label("title"),
-    Event.start_at,
-    Event.time_zone,
-    (Event.status == EventStatus.COMPLETED).label("is_finished"),
+PLAYER_NAME = select(User.display_name).where(User.id == CoachSession.player_id).scalar_subquery()
+
+SOURCES = union_all(
+    select(
+        Event.id,
+        Event.name.label("title"),
+        Event.start_at,
+        Event.time_zone,
+        (Event.status == EventStatus.COMPLETED).label("is_finished"),
+    ),
+    select(
+        CoachSession.id,
+        literal("Session with ") + PLAYER_NAME,
+        CoachSession.start_at,
+        CoachSession.time_zone,
+        # A cancelled session still has its payment only if it was cancelled too late for a refund.
+        CoachSession.status.in_([CoachSessionStatus.COMPLETED, CoachSessionStatus.CANCELLED]),
+    ),
 ).subquery("sources")

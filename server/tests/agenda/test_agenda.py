@@ -7,6 +7,7 @@ from cutshot.events.models import EventStatus, EventType
 from cutshot.registrations.models import RegistrationStatus
 from cutshot.rules.formats import EventFormat, Recurrence
 from tests.factories.bookings import create_paid_booking
+from tests.factories.coaching import create_coach, create_requested_session
 from tests.factories.courts import create_court
 from tests.factories.events import create_event
 from tests.factories.registrations import create_registration, register
@@ -116,3 +117,13 @@ async def test_query_count_does_not_grow_with_items(runtime, player, enter_event
         await list_upcoming_values(player, "title")
 
     assert len(second_statements) == len(first_statements)
+
+
+async def test_session_request_is_action_item_of_coach_only(runtime, player, sign_in):
+    coach = await sign_in(roles=["player", "coach"])
+    await create_coach(runtime, coach.user)
+
+    await create_requested_session(player, coach)
+
+    assert await list_upcoming_values(coach, "status", "actionItems") == ["answer_due"]
+    assert await list_upcoming_values(player, "status") == ["awaiting_coach"]
