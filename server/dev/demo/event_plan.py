@@ -43,10 +43,9 @@ class EventPlan:
     payment_mode: PaymentMode = PaymentMode.IN_APP
     organizer: str = "omar"
     description: str = ""
+    announcement: str = ""
     waitlist_count: int = 0
     includes_maya: bool = False
-    # The fraction of the matches that a live event has finished.
-    progress: float = 0
 
     def get_start_time(self, state: DemoState) -> datetime:
         if isinstance(self.start, timedelta):

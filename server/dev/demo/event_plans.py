@@ -56,7 +56,7 @@ EVENT_PLANS = [
     EventPlan(
         "Weeknight Sand League",
         EventPhase.LIVE,
-        (-23, 18),
+        (-37, 18),
         "Millpond Park",
         Division.B,
         capacity=6,
@@ -68,7 +68,6 @@ EVENT_PLANS = [
         court_count=3,
         fee_cents=12000,
         includes_maya=True,
-        progress=0.45,
     ),
     EventPlan(
         "Dogwood Doubles",
@@ -134,9 +133,9 @@ EVENT_PLANS = [
         court_count=4,
         fee_cents=6000,
         includes_maya=True,
-        progress=0.42,
         description="Four pools of four, then Gold and Silver brackets. "
         "Check in at the yellow tent 30 minutes before your first match.",
+        announcement="Brackets start right after pool play. The taco truck is here until 3.",
     ),
     EventPlan(
         "Triangle Knockout",
@@ -149,10 +148,9 @@ EVENT_PLANS = [
         draw_options=DrawOptions(has_third_place_match=True),
         court_count=3,
         organizer="victor.chen",
-        progress=0.55,
     ),
     EventPlan(
-        "After-Work Fours",
+        "Sunset Fours",
         EventPhase.UPCOMING,
         (1, 18),
         "Millpond Park",
@@ -207,6 +205,7 @@ EVENT_PLANS = [
         court_count=4,
         fee_cents=6000,
         description="Pool play in the morning and a bracket after lunch. The winners take home a game ball.",
+        announcement="The main lot is closed for paving. Park by the boat ramp.",
     ),
     EventPlan(
         "Learn to Play",

@@ -6,6 +6,7 @@ from cutshot.core.enums import Division
 from cutshot.events.creation import create_event
 from cutshot.events.models import SkillLevel
 from cutshot.events.schemas import EventCreate
+from cutshot.organizer.announcements import create_announcement
 from cutshot.users.models import Role, User
 from dev.accounts import get_or_create_account
 from dev.demo.event_plan import EventPhase, EventPlan
@@ -49,3 +50,7 @@ async def create_demo_events(state: DemoState) -> None:
             organizer = (await context.session.scalars(select(User).filter_by(username=plan.organizer))).one()
             event = await create_event(context, organizer, build_event_body(state, plan))
             state.event_ids[plan.name] = event.id
+        if plan.announcement:
+            state.clock.set_time(state.now - timedelta(minutes=40))
+            async with state.runtime.open_context() as context:
+                await create_announcement(context, event.id, organizer, plan.announcement)

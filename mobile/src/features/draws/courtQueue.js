@@ -1,20 +1,29 @@
 import { toZonedMoment } from '../../utils/dates';
-import { compareByStartTime, isUnfinished } from '../matches/matchState';
+import { compareByStartTime } from '../matches/matchState';
 
 export function isMatchReady({ sideA, sideB }) {
   return Boolean(sideA.registrationId && sideB.registrationId);
 }
 
-/** Returns the unfinished matches in playing order: live ones first, then by estimated start. */
+/** Returns the matches that have not started, by estimated start. */
 export function listQueuedMatches(matches) {
-  const isLive = (match) => Number(match.status === 'live');
-  return matches
-    .filter(isUnfinished)
-    .sort((first, second) => isLive(second) - isLive(first) || compareByStartTime(first, second));
+  return matches.filter((match) => match.status === 'scheduled').sort(compareByStartTime);
 }
 
-export function listCourtNumbers({ courtCount }) {
+function listCourtNumbers({ courtCount }) {
   return Array.from({ length: courtCount }, (_, index) => index + 1);
+}
+
+/** Returns, by court, its live matches or else its next one. */
+export function listCurrentMatches(draw) {
+  const liveMatches = draw.matches.filter((match) => match.status === 'live');
+  const queue = listQueuedMatches(draw.matches);
+  const nextMatches = listCourtNumbers(draw)
+    .filter((courtNumber) => !liveMatches.some((match) => match.courtNumber === courtNumber))
+    .flatMap((courtNumber) => queue.find((match) => match.courtNumber === courtNumber) ?? []);
+  return [...liveMatches, ...nextMatches].sort(
+    (first, second) => first.courtNumber - second.courtNumber,
+  );
 }
 
 export function listCourtOptions(draw) {

@@ -37,7 +37,7 @@ export const pickupMatchSchema = yup.object({
       try {
         createSetScoreSchema(parent.scoring, setIndex).validateSync(score);
       } catch (error) {
-        return createError({ message: `Set ${setIndex + 1}: ${error.message}` });
+        return createError({ path: 'score', message: `Set ${setIndex + 1}: ${error.message}` });
       }
     }
     return true;

@@ -12,7 +12,7 @@ import { LeagueDateControls } from './LeagueDateControls';
 import { MoveMatchSheet } from './MoveMatchSheet';
 import { QueuedMatchRow } from './QueuedMatchRow';
 
-const NO_MATCHES = { icon: 'check-circle-outline', title: 'Nothing left to play here' };
+const NO_MATCHES = { icon: 'check-circle-outline', title: 'No matches waiting' };
 
 export function CourtBoard({ event, query }) {
   const draw = query.currentData;

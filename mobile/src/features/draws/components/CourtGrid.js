@@ -52,12 +52,8 @@ const CourtCard = memo(function CourtCard({ match, timeZone }) {
   );
 });
 
-/** Shows the current or next match of each court that has one. */
 export function CourtGrid({ draw }) {
-  const queue = listQueuedMatches(draw.matches);
-  const currentMatches = listCourtNumbers(draw)
-    .map((courtNumber) => queue.find((match) => match.courtNumber === courtNumber))
-    .filter(Boolean);
+  const currentMatches = listCurrentMatches(draw);
 
   if (currentMatches.length === 0) {
     return null;
@@ -65,7 +61,7 @@ export function CourtGrid({ draw }) {
   return (
     <Row wrap align="stretch">
       {currentMatches.map((match) => (
-        <CourtCard key={match.courtNumber} match={match} timeZone={draw.timeZone} />
+        <CourtCard key={match.id} match={match} timeZone={draw.timeZone} />
       ))}
     </Row>
   );

@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
-import { IconButton, ListRow, LiveBadge } from '../../../components';
+import { IconButton, ListRow } from '../../../components';
 import { formatCourt, formatMatchTime, joinDetails } from '../../matches/matchText';
 import { getMatchScreenName } from '../courtQueue';
 
 export const QueuedMatchRow = memo(function QueuedMatchRow({ match, timeZone, onMove }) {
   const navigation = useNavigation();
   const title = `${match.sideA.name} vs ${match.sideB.name}`;
-  const isLive = match.status === 'live';
-  const slotText = joinDetails(formatCourt(match), !isLive && formatMatchTime(match, timeZone));
+  const slotText = joinDetails(formatCourt(match), formatMatchTime(match, timeZone));
   const refereeText = match.refereeName && `${match.refereeName} refs`;
 
   return (
@@ -18,15 +17,7 @@ export const QueuedMatchRow = memo(function QueuedMatchRow({ match, timeZone, on
       subtitle={`${slotText}\n${joinDetails(match.roundName, refereeText)}`}
       onPress={() => navigation.navigate(getMatchScreenName(match), { matchId: match.id })}
       trailing={
-        isLive ? (
-          <LiveBadge />
-        ) : (
-          <IconButton
-            icon="swap-horizontal"
-            label={`Move ${title}`}
-            onPress={() => onMove(match)}
-          />
-        )
+        <IconButton icon="swap-horizontal" label={`Move ${title}`} onPress={() => onMove(match)} />
       }
     />
   );

@@ -69,7 +69,7 @@ function PickupMatchForm({ event, draw }) {
     }
   }
 
-  const error = formState.errors.sides ?? formState.errors.sets;
+  const error = formState.errors.sides ?? formState.errors.score;
   const footer = (
     <>
       {error ? <Notice tone="error" message={error.message} /> : null}

@@ -1,3 +1,6 @@
+import { useEffect } from 'react';
+import { useFormContext } from 'react-hook-form';
+
 import {
   Card,
   FormChipGroup,
@@ -33,7 +36,13 @@ function RecurrenceFields({ values }) {
 }
 
 export function ScheduleStep({ values }) {
+  const { trigger } = useFormContext();
   const isLeague = values.type === 'league';
+
+  // The time field reports the error of the whole start, which the date also changes.
+  useEffect(() => {
+    trigger('time');
+  }, [trigger, values.date]);
 
   return (
     <>
