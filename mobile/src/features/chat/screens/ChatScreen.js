@@ -1,5 +1,6 @@
 import { useGetThreadQuery } from '../../../api/generatedApi';
 import { Avatar, QueryState, Screen, SkeletonList, Text } from '../../../components';
+import { NextSessionCard } from '../../coaching/components/NextSessionCard';
 import { ChatMenu } from '../components/ChatMenu';
 import { MessageComposer } from '../components/MessageComposer';
 import { MessageList } from '../components/MessageList';
@@ -37,6 +38,7 @@ export function ChatScreen({ route }) {
       scroll={false}
       padded={false}
     >
+      {thread && <NextSessionCard coachId={thread.coachId} playerId={thread.playerId} hasGutter />}
       <QueryState padded query={query} skeleton={<SkeletonList variant="row" />}>
         {() => <MessageList threadId={threadId} />}
       </QueryState>
