@@ -72,7 +72,12 @@ export default [
     states: FORM_STATES,
   },
   { name: 'coach-hub', login: 'renee', link: 'coach-hub' },
-  { name: 'coach-hub-past', login: 'renee', link: 'coach-hub', act: buildPressAction('tab', 'Past') },
+  {
+    name: 'coach-hub-past',
+    login: 'renee',
+    link: 'coach-hub',
+    act: buildPressAction('tab', 'Past'),
+  },
   {
     name: 'coach-hub-players',
     login: 'renee',

@@ -33,7 +33,10 @@ export function buildStartOptions() {
 export function buildEndOptions(startMinute) {
   return buildStartOptions()
     .filter(({ value }) => value >= startMinute)
-    .map(({ value }) => ({ value: value + STEP_MINUTES, label: formatMinute(value + STEP_MINUTES) }));
+    .map(({ value }) => ({
+      value: value + STEP_MINUTES,
+      label: formatMinute(value + STEP_MINUTES),
+    }));
 }
 
 function mergeWindows(windows) {

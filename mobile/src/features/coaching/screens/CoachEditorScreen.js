@@ -47,7 +47,9 @@ function CoachEditor({ profile, canPayInApp, navigation }) {
     }
     const { error } = await saveProfile({ coachUpdate: buildCoachUpdate(values, canPayInApp) });
     if (!error) {
-      toast.showSuccess(isCertified && !needsReverification ? 'Profile saved.' : 'Sent for review.');
+      toast.showSuccess(
+        isCertified && !needsReverification ? 'Profile saved.' : 'Sent for review.',
+      );
       allowLeave();
       navigation.goBack();
     }

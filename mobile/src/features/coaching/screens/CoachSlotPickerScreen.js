@@ -23,7 +23,10 @@ const SCREEN_PROPS = {
 function getBookingTerms(coach, durationMinutes) {
   const reply = `${coach.user.displayName} has up to 48 hours to accept.`;
   if (durationMinutes === TRIAL_MINUTES) {
-    return { actionLabel: 'Book trial', message: `A trial is 30 minutes and always free. ${reply}` };
+    return {
+      actionLabel: 'Book trial',
+      message: `A trial is 30 minutes and always free. ${reply}`,
+    };
   }
   if (coach.pricePerHourCents === 0) {
     return { actionLabel: 'Request', message: reply };

@@ -36,7 +36,10 @@ export function ProgressScreen({ route, navigation }) {
       : 'After a session, your coach scores six skills and you can watch them grow.',
     action: isCoach
       ? { label: 'Message player', onPress: () => openChat(pair) }
-      : { label: 'Pick a time', onPress: () => navigation.navigate('CoachSlotPicker', { coachId }) },
+      : {
+          label: 'Pick a time',
+          onPress: () => navigation.navigate('CoachSlotPicker', { coachId }),
+        },
   };
 
   return (
