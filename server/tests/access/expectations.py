@@ -73,8 +73,8 @@ OPERATION_IDS_BY_ACCESS = {
 
         cancelBooking getBooking getCheckout payForPurchase removeSavedCard setDefaultCard
 
-        acceptCoachSession cancelCoachSession getCoachSession getProgress listProgressNotes recordSessionPayment
-        saveCoachAvailability saveProgressNote
+        acceptCoachSession cancelCoachSession getCoachSession getProgress listProgressNotes
+        recordSessionPayment saveCoachAvailability saveProgressNote
 
         blockPeer getThread listMessages openThread reportPeer
     """,
