@@ -2,13 +2,20 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import bindparam, delete, func, select, update
 
 from cutshot.context import Context
 from cutshot.core.errors import ForbiddenError, NotFoundError
 from cutshot.core.realtime import get_room_name
 from cutshot.events.models import ACTIVE_STATUSES, Announcement, Event, EventFollow, EventStatus
 from cutshot.users.models import User
+
+LOCK_EVENT = (
+    select(Event)
+    .where(Event.id == bindparam("event_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
 class NotOrganizerError(ForbiddenError):
@@ -24,12 +31,7 @@ async def get_event_or_raise(context: Context, event_id: UUID, viewer: User) -> 
 
 async def lock_event(context: Context, event_id: UUID) -> Event:
     """Lock the event row, so that concurrent writes to its registrations and matches run in turn."""
-    event = await context.session.scalar(
-        select(Event)
-        .where(Event.id == event_id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
+    event = await context.session.scalar(LOCK_EVENT, {"event_id": event_id})
     if event is None:
         raise NotFoundError(f"event_id={event_id} does not exist")
     return event

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, or_, select
 
 from cutshot.context import Context
 from cutshot.core.errors import NotFoundError
@@ -18,6 +18,19 @@ from cutshot.registrations.queries import IS_PROMOTABLE, get_recipient_ids, list
 from cutshot.registrations.transitions import close_registrations, set_status
 
 OFFER_DURATION = timedelta(hours=24)
+
+COUNT_REGISTRATIONS = select(
+    func.count().filter(or_(*(Registration.status == status for status in RESERVED_STATUSES))),
+    func.count().filter(Registration.status == RegistrationStatus.WAITLISTED),
+    func.count().filter(
+        (Registration.payment_due_at <= bindparam("now"))
+        | (Registration.payment_due_at > bindparam("start_at"))
+    ),
+).where(Registration.event_id == bindparam("event_id"))
+SELECT_EVENT_ID = select(Registration.event_id).where(Registration.id == bindparam("id"))
+SELECT_REGISTRATION = (
+    select(Registration).where(Registration.id == bindparam("id")).execution_options(populate_existing=True)
+)
 
 
 async def list_open_holds(context: Context, event: Event) -> list[Registration]:
@@ -42,14 +55,14 @@ async def expire_overdue_holds(context: Context, event: Event) -> bool:
     return bool(expired)
 
 
-async def update_counts(context: Context, event: Event) -> None:
-    statement = select(
-        func.count().filter(Registration.status.in_(RESERVED_STATUSES)),
-        func.count().filter(Registration.status == RegistrationStatus.WAITLISTED),
-    ).where(Registration.event_id == event.id)
-    event.reserved_count, event.waitlist_count = (await context.session.execute(statement)).one()
+async def update_counts(context: Context, event: Event) -> bool:
+    """Return True if a payment deadline has passed or lies after the event's start."""
+    parameters = {"event_id": event.id, "now": context.now, "start_at": event.start_at}
+    counts = (await context.session.execute(COUNT_REGISTRATIONS, parameters)).one()
+    event.reserved_count, event.waitlist_count, outdated_deadline_count = counts
     if event.status in UPCOMING_STATUSES:
         event.status = EventStatus.FULL if event.reserved_count >= event.capacity else EventStatus.OPEN
+    return outdated_deadline_count > 0
 
 
 async def request_automatic_charge(context: Context, event: Event, registration: Registration) -> bool:
@@ -94,8 +107,10 @@ async def promote_waitlist(context: Context, event: Event) -> bool:
 async def refresh_registrations(context: Context, event: Event, *, has_changed: bool = False) -> None:
     """Bring a locked event up to date, and raise its version if anything changed."""
     previous_state = (event.status, event.reserved_count, event.waitlist_count)
-    has_expired = await expire_overdue_holds(context, event)
-    await update_counts(context, event)
+    has_outdated_deadline = await update_counts(context, event)
+    has_expired = has_outdated_deadline and await expire_overdue_holds(context, event)
+    if has_expired:
+        await update_counts(context, event)
     has_promoted = await promote_waitlist(context, event)
     has_new_state = previous_state != (event.status, event.reserved_count, event.waitlist_count)
     if has_changed or has_expired or has_promoted or has_new_state:
@@ -115,11 +130,11 @@ async def lock_refreshed_event(context: Context, event_id: UUID) -> Event:
 
 async def lock_registration(context: Context, registration_id: UUID) -> tuple[Event, Registration]:
     """Lock and refresh the registration's event, then read the registration under that lock."""
-    event_id = await context.session.scalar(select(Registration.event_id).filter_by(id=registration_id))
+    event_id = await context.session.scalar(SELECT_EVENT_ID, {"id": registration_id})
     if event_id is None:
         raise NotFoundError(f"registration_id={registration_id} does not exist")
     event = await lock_event(context, event_id)
-    registration = await context.session.get_one(Registration, registration_id, populate_existing=True)
+    registration = (await context.session.scalars(SELECT_REGISTRATION, {"id": registration_id})).one()
     await refresh_registrations(context, event)
     return event, registration
 

@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from cutshot.context import Context
 from cutshot.core.errors import ForbiddenError, InvalidInputError, NotFoundError
@@ -13,6 +13,12 @@ from cutshot.teams.models import MemberStatus, Team, TeamMember
 from cutshot.teams.schemas import MAX_MEMBER_COUNT
 from cutshot.teams.share_codes import generate_share_code, normalize_share_code
 from cutshot.users.models import User
+
+SELECT_MEMBERS = (
+    select(TeamMember)
+    .where(TeamMember.team_id == bindparam("team_id"))
+    .order_by(TeamMember.joined_at, TeamMember.user_id)
+)
 
 
 class NotCaptainError(ForbiddenError):
@@ -63,8 +69,7 @@ async def lock_captained_team(context: Context, team_id: UUID, captain: User) ->
 
 async def list_members(context: Context, team_id: UUID) -> list[TeamMember]:
     """Return the confirmed and invited members, longest-standing first."""
-    statement = select(TeamMember).filter_by(team_id=team_id)
-    return list(await context.session.scalars(statement.order_by(TeamMember.joined_at, TeamMember.user_id)))
+    return list(await context.session.scalars(SELECT_MEMBERS, {"team_id": team_id}))
 
 
 async def list_captain_ids(context: Context, team_id: UUID) -> list[UUID]:
