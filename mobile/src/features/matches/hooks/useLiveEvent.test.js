@@ -50,6 +50,15 @@ describe('useLiveEvent', () => {
     expect(getCachedDraw().matches[0].status).toBe('scheduled');
   });
 
+  it('refetches a draw that loaded before the socket connected', async () => {
+    const { socket, fakeApi, getCachedDraw } = await subscribeToDraw();
+    fakeApi.setResponse(DRAW_ROUTE, buildDraw({ version: 6, matches }));
+
+    await socket.receive('connect');
+
+    await waitFor(() => expect(getCachedDraw().version).toBe(6));
+  });
+
   it('refetches the draw after a version gap', async () => {
     const { socket, fakeApi, getCachedDraw } = await subscribeToDraw();
     fakeApi.setResponse(DRAW_ROUTE, buildDraw({ version: 9, matches }));

@@ -38,7 +38,12 @@ export function Podium({ entries, viewerId, onPressUser }) {
             <Text variant="metaStrong" align="center" numberOfLines={1} style={styles.name}>
               {user.displayName}
             </Text>
-            <View style={[styles.rim, { backgroundColor: colors[medalColor] }]}>
+            <View
+              style={[
+                styles.rim,
+                { backgroundColor: rank === 1 ? colors.accent : colors[medalColor] },
+              ]}
+            >
               <View style={[styles.step, { minHeight: height }]}>
                 <Text variant="numeral" color={medalColor}>
                   {rank}

@@ -98,5 +98,5 @@ export function RankingsScreen({ navigation }) {
 
 const useStyles = makeStyles(({ spacing }) => ({
   divisions: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
-  pinnedRow: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
+  pinnedRow: { marginHorizontal: spacing.gutter, marginVertical: spacing.sm },
 }));
