@@ -30,18 +30,24 @@ export function dropNextAcknowledgement(page) {
   connectionsByPage.get(page).dropsAcknowledgement = true;
 }
 
+async function emulateNetwork(page, isOffline) {
+  await page.context().setOffline(isOffline);
+  // NetInfo listens for this event, which a real network change fires and the emulation does not.
+  await page.evaluate("navigator.connection.dispatchEvent(new Event('change'))");
+}
+
 export async function goOffline(page) {
   // A phone has its fonts in the app bundle, whereas the browser downloads each one on first use.
   await page.evaluate('Promise.all([...document.fonts].map((font) => font.load()))');
   const connections = connectionsByPage.get(page);
   connections.isOffline = true;
-  await page.context().setOffline(true);
+  await emulateNetwork(page, true);
   await Promise.all(connections.sockets.splice(0).map((socket) => socket.close()));
 }
 
 export async function goOnline(page) {
   connectionsByPage.get(page).isOffline = false;
-  await page.context().setOffline(false);
+  await emulateNetwork(page, false);
 }
 
 /** Fails API requests and sockets. The preview stays reachable, so the page can reload. */
