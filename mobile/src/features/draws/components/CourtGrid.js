@@ -6,12 +6,7 @@ import { Badge, Card, LiveBadge, Row, Text } from '../../../components';
 import { formatRelativeDay, toZonedMoment } from '../../../utils/dates';
 import { getSide, SIDES } from '../../matches/matchState';
 import { describeMatch } from '../../matches/matchText';
-import {
-  getMatchScreenName,
-  isMatchReady,
-  listCourtNumbers,
-  listQueuedMatches,
-} from '../courtQueue';
+import { getMatchScreenName, isMatchReady, listCurrentMatches } from '../courtQueue';
 
 function CourtStatus({ match, timeZone }) {
   if (match.status === 'live') {
