@@ -45,6 +45,10 @@ class SkillLevel(StrEnum):
     ADVANCED = "advanced"
 
 
+def is_team_event(event_type: EventType, team_size: int) -> bool:
+    return event_type != EventType.PICKUP and team_size > 1
+
+
 class Event(Base):
     __tablename__ = "events"
     __table_args__ = (
@@ -102,11 +106,7 @@ class Event(Base):
 
     @property
     def registers_teams(self) -> bool:
-        return self.type != EventType.PICKUP and self.team_size > 1
-
-    @property
-    def remaining_capacity(self) -> int:
-        return max(self.capacity - self.reserved_count, 0)
+        return is_team_event(self.type, self.team_size)
 
 
 class EventFollow(Base):

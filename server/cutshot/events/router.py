@@ -5,18 +5,36 @@ from fastapi import APIRouter, Query
 
 from cutshot.auth.dependencies import CurrentUser, OrganizerUser
 from cutshot.context import ContextDep
-from cutshot.core.pagination import Page, PageRequest, PageRequestDep
+from cutshot.core.enums import Division
+from cutshot.core.pagination import Page, PageRequestDep
+from cutshot.core.schemas import Latitude, Longitude, Timestamp
 from cutshot.events import creation, details, search, service
-from cutshot.events.schemas import AnnouncementResponse, EventCreate, EventDetail, EventSearch, EventSummary
+from cutshot.events.models import EventType, SkillLevel
+from cutshot.events.schemas import AnnouncementResponse, EventCreate, EventDetail, EventSummary
 
 router = APIRouter(tags=["events"])
 
 
 @router.get("/events")
 async def list_events(
-    context: ContextDep, user: CurrentUser, query: Annotated[EventSearch, Query()]
+    context: ContextDep,
+    user: CurrentUser,
+    page: PageRequestDep,
+    lat: Annotated[Latitude, Query()],
+    lng: Annotated[Longitude, Query()],
+    radius_miles: Annotated[int, Query(alias="radiusMiles", ge=5, le=100)] = 25,
+    event_type: Annotated[EventType | None, Query(alias="type")] = None,
+    divisions: Annotated[list[Division] | None, Query(alias="division", max_length=len(Division))] = None,
+    skill_levels: Annotated[
+        list[SkillLevel] | None, Query(alias="skillLevel", max_length=len(SkillLevel))
+    ] = None,
+    start_from: Annotated[Timestamp | None, Query(alias="startFrom")] = None,
+    start_before: Annotated[Timestamp | None, Query(alias="startBefore")] = None,
 ) -> Page[EventSummary]:
-    return await search.search_events(context, query, PageRequest(query.cursor, query.limit))
+    event_search = search.EventSearch(
+        lat, lng, radius_miles, event_type, divisions, skill_levels, start_from, start_before
+    )
+    return await search.search_events(context, event_search, page)
 
 
 @router.get("/courts/{court_id}/events")

@@ -2,11 +2,11 @@ from datetime import datetime
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, model_validator
+from pydantic import AfterValidator, Field, computed_field, model_validator
 
 from cutshot.core.enums import Division, PaymentMode, Surface
-from cutshot.core.schemas import ApiModel, Latitude, Longitude, Name, Timestamp, collapse_whitespace
-from cutshot.events.models import EventCategory, EventStatus, EventType, SkillLevel
+from cutshot.core.schemas import ApiModel, Name, Timestamp, collapse_whitespace
+from cutshot.events.models import EventCategory, EventStatus, EventType, SkillLevel, is_team_event
 from cutshot.rules.formats import (
     MAX_COURT_COUNT,
     MAX_ENTRY_COUNT,
@@ -74,19 +74,6 @@ class EventCreate(EventInput):
     is_draft: bool = False
 
 
-class EventSearch(ApiModel):
-    lat: Latitude
-    lng: Longitude
-    radius_miles: int = Field(default=25, ge=5, le=100)
-    type: EventType | None = None
-    division: list[Division] = Field(default=[], max_length=len(Division))
-    skill_level: list[SkillLevel] = Field(default=[], max_length=len(SkillLevel))
-    start_from: Timestamp | None = None
-    start_before: Timestamp | None = None
-    cursor: str | None = Field(default=None, max_length=1000)
-    limit: int = Field(default=20, ge=1, le=100)
-
-
 class EventSummary(ApiModel):
     id: UUID
     type: EventType
@@ -106,14 +93,22 @@ class EventSummary(ApiModel):
     recurrence: Recurrence | None
     format: EventFormat | None
     team_size: int
-    registers_teams: bool
     capacity: int
     reserved_count: int
-    remaining_capacity: int
     waitlist_count: int
     fee_cents: int
     payment_mode: PaymentMode
     draw_published_at: datetime | None
+
+    @computed_field  # type: ignore[prop-decorator]
+    @property
+    def registers_teams(self) -> bool:
+        return is_team_event(self.type, self.team_size)
+
+    @computed_field  # type: ignore[prop-decorator]
+    @property
+    def remaining_capacity(self) -> int:
+        return max(self.capacity - self.reserved_count, 0)
 
 
 class EventRecord(EventSummary):
