@@ -288,30 +288,30 @@ export type SuggestCourtCorrectionApiArg = {
     courtId: string;
     courtCorrectionCreate: CourtCorrectionCreate;
 };
-export type ListEventsApiResponse = PageEventSummary;
+export type ListEventsApiResponse = PageEventSummaryRead;
 export type ListEventsApiArg = {
     lat: number;
     lng: number;
     radiusMiles?: number;
     type?: EventType | null;
-    division?: Division[];
-    skillLevel?: SkillLevel[];
+    division?: Division[] | null;
+    skillLevel?: SkillLevel[] | null;
     startFrom?: string | null;
     startBefore?: string | null;
     cursor?: string | null;
     limit?: number;
 };
-export type CreateEventApiResponse = EventDetail;
+export type CreateEventApiResponse = EventDetailRead;
 export type CreateEventApiArg = {
     eventCreate: EventCreate;
 };
-export type ListCourtEventsApiResponse = PageEventSummary;
+export type ListCourtEventsApiResponse = PageEventSummaryRead;
 export type ListCourtEventsApiArg = {
     courtId: string;
     cursor?: string | null;
     limit?: number;
 };
-export type GetEventApiResponse = EventDetail;
+export type GetEventApiResponse = EventDetailRead;
 export type GetEventApiArg = {
     eventId: string;
 };
@@ -319,12 +319,12 @@ export type DeleteDraftEventApiResponse = unknown;
 export type DeleteDraftEventApiArg = {
     eventId: string;
 };
-export type UpdateEventApiResponse = EventDetail;
+export type UpdateEventApiResponse = EventDetailRead;
 export type UpdateEventApiArg = {
     eventId: string;
     eventInput: EventInput;
 };
-export type PublishEventApiResponse = EventDetail;
+export type PublishEventApiResponse = EventDetailRead;
 export type PublishEventApiArg = {
     eventId: string;
 };
@@ -487,7 +487,8 @@ export type RegisterDeviceTokenApiResponse = unknown;
 export type RegisterDeviceTokenApiArg = {
     deviceTokenCreate: DeviceTokenCreate;
 };
-export type ListOrganizedEventsApiResponse = PageEventSummary;
+export type ListOrganizedEventsApiResponse = 
+/** status 200 Successful Response */ PageEventSummaryRead;
 export type ListOrganizedEventsApiArg = {
     phase: EventPhase;
     cursor?: string | null;
@@ -1328,17 +1329,47 @@ export type EventSummary = {
     recurrence: Recurrence | null;
     format: EventFormat | null;
     teamSize: number;
-    registersTeams: boolean;
     capacity: number;
     reservedCount: number;
-    remainingCapacity: number;
     waitlistCount: number;
     feeCents: number;
     paymentMode: PaymentMode;
     drawPublishedAt: string | null;
 };
+export type EventSummaryRead = {
+    id: string;
+    type: EventType;
+    status: EventStatus;
+    name: string;
+    division: Division;
+    skillLevel: SkillLevel;
+    category: EventCategory;
+    surface: Surface;
+    courtId: string | null;
+    venueText: string;
+    city: string;
+    lat: number;
+    lng: number;
+    timeZone: string;
+    startAt: string;
+    recurrence: Recurrence | null;
+    format: EventFormat | null;
+    teamSize: number;
+    capacity: number;
+    reservedCount: number;
+    waitlistCount: number;
+    feeCents: number;
+    paymentMode: PaymentMode;
+    drawPublishedAt: string | null;
+    registersTeams: boolean;
+    remainingCapacity: number;
+};
 export type PageEventSummary = {
     items: EventSummary[];
+    nextCursor: string | null;
+};
+export type PageEventSummaryRead = {
+    items: EventSummaryRead[];
     nextCursor: string | null;
 };
 export type SeedingMethod = 'rating' | 'manual';
@@ -1386,10 +1417,8 @@ export type EventDetail = {
     recurrence: Recurrence | null;
     format: EventFormat | null;
     teamSize: number;
-    registersTeams: boolean;
     capacity: number;
     reservedCount: number;
-    remainingCapacity: number;
     waitlistCount: number;
     feeCents: number;
     paymentMode: PaymentMode;
@@ -1405,6 +1434,45 @@ export type EventDetail = {
     isOrganizer: boolean;
     isFollowing: boolean;
     averageRating: number | null;
+};
+export type EventDetailRead = {
+    id: string;
+    type: EventType;
+    status: EventStatus;
+    name: string;
+    division: Division;
+    skillLevel: SkillLevel;
+    category: EventCategory;
+    surface: Surface;
+    courtId: string | null;
+    venueText: string;
+    city: string;
+    lat: number;
+    lng: number;
+    timeZone: string;
+    startAt: string;
+    recurrence: Recurrence | null;
+    format: EventFormat | null;
+    teamSize: number;
+    capacity: number;
+    reservedCount: number;
+    waitlistCount: number;
+    feeCents: number;
+    paymentMode: PaymentMode;
+    drawPublishedAt: string | null;
+    version: number;
+    description: string;
+    cityId: number | null;
+    courtCount: number;
+    drawOptions: DrawOptions;
+    rescheduledAt: string | null;
+    completedAt: string | null;
+    organizer: UserSummary;
+    isOrganizer: boolean;
+    isFollowing: boolean;
+    averageRating: number | null;
+    registersTeams: boolean;
+    remainingCapacity: number;
 };
 export type EventCreate = {
     type: EventType;
