@@ -24,30 +24,31 @@ class InvalidImageError(InvalidInputError):
 class ImageTooLargeError(InvalidInputError):
     code = "image_too_large"
 
-    def __init__(self) -> None:
-        super().__init__(f"image exceeds max_pixels={MAX_IMAGE_PIXELS}", max_pixels=MAX_IMAGE_PIXELS)
-
 
 def decode_image(file: BinaryIO, max_side_pixels: int) -> Image.Image:
-    try:
-        image = Image.open(file, formats=ACCEPTED_FORMATS)
-        if image.width * image.height > MAX_IMAGE_PIXELS:
-            raise ImageTooLargeError
-        image.thumbnail((max_side_pixels, max_side_pixels))
-        return ImageOps.exif_transpose(image).convert("RGBA")
-    except Image.DecompressionBombError as error:
-        raise ImageTooLargeError from error
-    except (OSError, SyntaxError, ValueError) as error:
-        raise InvalidImageError(f"file is not a complete image in one of {ACCEPTED_FORMATS}") from error
+    image = Image.open(file, formats=ACCEPTED_FORMATS)
+    if image.width * image.height > MAX_IMAGE_PIXELS:
+        raise Image.DecompressionBombError(f"size={image.size}")
+    if image.has_transparency_data:
+        # Smooth resampling copies an image with alpha at full size, so subsample it first.
+        image.thumbnail((2 * max_side_pixels, 2 * max_side_pixels), Image.Resampling.NEAREST)
+    image.thumbnail((max_side_pixels, max_side_pixels))
+    upright_image = ImageOps.exif_transpose(image).convert("RGBA")
+    # Copying the pixels to a new image drops all metadata, and turns transparency white.
+    flattened_image = Image.new("RGB", upright_image.size, "white")
+    flattened_image.paste(upright_image, mask=upright_image)
+    return flattened_image
 
 
 def encode_jpeg(file: BinaryIO, max_side_pixels: int) -> bytes:
-    image = decode_image(file, max_side_pixels)
-    # Copying the pixels to a new image drops all metadata, and turns transparency white.
-    flattened_image = Image.new("RGB", image.size, "white")
-    flattened_image.paste(image, mask=image)
     output = BytesIO()
-    flattened_image.save(output, "JPEG", quality=JPEG_QUALITY)
+    try:
+        decode_image(file, max_side_pixels).save(output, "JPEG", quality=JPEG_QUALITY)
+    except Image.DecompressionBombError as error:
+        raise ImageTooLargeError(f"image exceeds max_pixels={MAX_IMAGE_PIXELS}") from error
+    # For corrupt data Pillow also raises IndexError, TypeError and struct.error.
+    except Exception as error:
+        raise InvalidImageError(f"file is not a complete image in one of {ACCEPTED_FORMATS}") from error
     return output.getvalue()
 
 

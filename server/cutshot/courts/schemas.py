@@ -9,9 +9,9 @@ from cutshot.core.enums import Surface
 from cutshot.core.schemas import ApiModel, Latitude, Longitude, Name, TimeZoneName
 from cutshot.courts.hours import WeeklyHours
 from cutshot.courts.models import Amenity
+from cutshot.integrations.payment_processor import MINIMUM_CHARGE_CENTS
 from cutshot.users.schemas import UserSummary
 
-MIN_CHARGE_CENTS = 50
 MAX_SLOT_PRICE_CENTS = 100_000
 
 
@@ -35,8 +35,8 @@ def sort_amenities(amenities: list[Amenity]) -> list[Amenity]:
 
 
 def validate_slot_price(price_cents: int) -> int:
-    if 0 < price_cents < MIN_CHARGE_CENTS:
-        raise ValueError(f"price_per_slot_cents={price_cents}, expected 0 or at least {MIN_CHARGE_CENTS}")
+    if 0 < price_cents < MINIMUM_CHARGE_CENTS:
+        raise ValueError(f"price_per_slot_cents={price_cents}, expected 0 or at least {MINIMUM_CHARGE_CENTS}")
     return price_cents
 
 

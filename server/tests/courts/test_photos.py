@@ -1,9 +1,10 @@
+from contextlib import suppress
 from io import BytesIO
 
 import pytest
 from PIL import ExifTags, Image
 
-from cutshot.core.images import MAX_IMAGE_BYTES
+from cutshot.core.images import MAX_IMAGE_BYTES, InvalidImageError, encode_jpeg
 from cutshot.courts.photos import MAX_PHOTO_COUNT
 from tests.factories.courts import create_court
 from tests.support import get_error
@@ -60,6 +61,17 @@ async def test_transparent_png_becomes_a_white_jpeg(fetch_stored_image):
 @pytest.mark.parametrize("content", [b"", b"plain text", encode_image((400, 400))[:900]], ids=len)
 async def test_undecodable_file_is_refused(upload_photo, content):
     assert get_error(await upload_photo(content)) == (422, "invalid_image")
+
+
+@pytest.mark.filterwarnings("ignore::UserWarning")
+def test_corrupt_header_gives_a_jpeg_or_invalid_image():
+    content = encode_image(
+        exif_values={ExifTags.Base.Orientation: ROTATE_90_CLOCKWISE, ExifTags.Base.Artist: "Ada"}
+    )
+    for index in range(100):
+        corrupt_content = content[:index] + b"\x05" + content[index + 1 :]
+        with suppress(InvalidImageError):
+            assert Image.open(BytesIO(encode_jpeg(BytesIO(corrupt_content), 30))).format == "JPEG"
 
 
 async def test_image_over_50_megapixels_is_refused(upload_photo):

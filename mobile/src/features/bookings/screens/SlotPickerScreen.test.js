@@ -74,6 +74,13 @@ it('drops a selection that another user books', async () => {
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
 });
 
+it('shows a change made while the socket was not connected', async () => {
+  const { fakeApi, socket } = await renderPicker();
+  fakeApi.setResponse(SLOTS_ROUTE, [buildSlot(19, 'taken')]);
+  await socket.receive('connect');
+  expect(await screen.findByRole('checkbox', { name: '2:00 PM, Booked' })).toBeOnTheScreen();
+});
+
 it('sets an alert on a booked slot', async () => {
   const { fakeApi } = await renderPicker({ [ALERT_ROUTE]: {} });
   pressSlot('4:00 PM, Booked');

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -19,6 +19,7 @@ export function DraggablePanel({ offsets, position, onPositionChange, header, ch
   const restingOffset = offsets[position];
   const top = useSharedValue(restingOffset);
   const topStyle = useAnimatedStyle(() => ({ top: top.get() }));
+  const hasDraggedRef = useRef(false);
   const isExpanded = position === 'expanded';
 
   useEffect(() => {
@@ -28,19 +29,30 @@ export function DraggablePanel({ offsets, position, onPositionChange, header, ch
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY([-6, 6])
+    .onBegin(() => {
+      hasDraggedRef.current = false;
+    })
     .onUpdate(({ translationY }) => {
+      hasDraggedRef.current = true;
       top.set(
         Math.min(Math.max(restingOffset + translationY, offsets.expanded), offsets.collapsed),
       );
     })
-    .onEnd(({ velocityY }) => {
+    .onEnd(({ translationY, velocityY }) => {
       const nextPosition = findNearestPosition(
         offsets,
-        top.get() + velocityY * FLICK_PROJECTION_SECONDS,
+        restingOffset + translationY + velocityY * FLICK_PROJECTION_SECONDS,
       );
       top.set(withTiming(offsets[nextPosition]));
       onPositionChange(nextPosition);
     });
+
+  function togglePosition() {
+    // The header moves with the pointer, so the release of a drag can also count as a press.
+    if (!hasDraggedRef.current) {
+      onPositionChange(isExpanded ? 'half' : 'expanded');
+    }
+  }
 
   return (
     <Animated.View style={[styles.panel, topStyle]}>
@@ -51,7 +63,7 @@ export function DraggablePanel({ offsets, position, onPositionChange, header, ch
             {header}
             <Touchable
               label={isExpanded ? 'Show the map' : 'Expand the list'}
-              onPress={() => onPositionChange(isExpanded ? 'half' : 'expanded')}
+              onPress={togglePosition}
               style={styles.toggle}
             />
           </View>
