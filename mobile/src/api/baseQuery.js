@@ -1,7 +1,10 @@
 import { AxiosError, isAxiosError } from 'axios';
-import { serverReachabilityChanged } from '../store/connectivitySlice';
+import { selectIsOffline, serverReachabilityChanged } from '../store/connectivitySlice';
 import { selectToken, signedOut } from '../store/sessionSlice';
 import { isConnectionError } from './isConnectionError';
+
+// While offline, a read fails early so that its stored result is shown without a long wait.
+const OFFLINE_READ_TIMEOUT_MS = 3000;
 
 function toApiError({ response, code, message }) {
   if (!response) {
@@ -23,9 +26,10 @@ function toApiError({ response, code, message }) {
 /** Sends an RTK Query request through the axios instance in the thunk's `extra` argument. */
 export async function baseQuery(
   { url, method, params, body, headers },
-  { dispatch, getState, signal, extra },
+  { dispatch, getState, signal, extra, type },
 ) {
   const token = selectToken(getState());
+  const isOfflineRead = type === 'query' && selectIsOffline(getState());
   try {
     const response = await extra.httpClient.request({
       url,
@@ -33,6 +37,7 @@ export async function baseQuery(
       params,
       signal,
       data: body,
+      timeout: isOfflineRead ? OFFLINE_READ_TIMEOUT_MS : undefined,
       headers: {
         ...headers,
         ...(token && { Authorization: `Bearer ${token}` }),

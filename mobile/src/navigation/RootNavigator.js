@@ -10,10 +10,11 @@ import { SocketListener } from '../services/SocketListener';
 import { useUsageCounts } from '../services/useUsageCounts';
 import { selectSessionStatus } from '../store/sessionSlice';
 import { useNavigationTheme } from '../theme';
-import { DeepLinkListener } from './DeepLinkListener';
 import { navigationRef } from './navigationRef';
+import { PendingLinkListener } from './PendingLinkListener';
 import { featureListeners, stackScreens } from './routeRegistry';
 import { TabNavigator } from './TabNavigator';
+import { useIncomingLinks } from './useIncomingLinks';
 
 const Stack = createNativeStackNavigator();
 
@@ -47,7 +48,7 @@ function SessionNavigator({ sessionStatus }) {
           ))}
         </Stack.Group>
       </Stack.Navigator>
-      <DeepLinkListener routeNames={routeNames} />
+      <PendingLinkListener routeNames={routeNames} />
       {sessionStatus === 'signedIn' && (
         <>
           <SocketListener />
@@ -64,6 +65,7 @@ export function RootNavigator() {
   const { crashReporter } = useServices();
   const sessionStatus = useSelector(selectSessionStatus);
   const isLaunching = sessionStatus === 'restoring' || sessionStatus === 'loadingUser';
+  useIncomingLinks();
 
   return (
     <ErrorBoundary onError={(error) => crashReporter.recordError(error)}>

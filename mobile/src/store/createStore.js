@@ -29,8 +29,8 @@ const appReducer = combineReducers({
 function rootReducer(state, action) {
   if (signedOut.match(action)) {
     // Only the state of the device outlives a session. The session middleware resets `api`.
-    const { api, connectivity, preferences } = state;
-    return appReducer({ api, connectivity, preferences }, action);
+    const { api, connectivity, pendingLink, preferences } = state;
+    return appReducer({ api, connectivity, pendingLink, preferences }, action);
   }
   return appReducer(state, action);
 }

@@ -11,15 +11,31 @@ import { isConnectionError } from '../api/isConnectionError';
 
 const COORDINATE_NAMES = ['lat', 'lng', 'latitude', 'longitude'];
 const PATCH_SAVE_DELAY_MS = 5000;
+// The persisted state is one AsyncStorage value, and Android cannot read one above 2 MB.
+const MAX_TOTAL_JSON_LENGTH = 1000000;
+
+function limitTotalLength(results) {
+  let totalLength = 0;
+  return results.filter(({ jsonLength }) => {
+    totalLength += jsonLength;
+    return totalLength <= MAX_TOTAL_JSON_LENGTH;
+  });
+}
 
 export const offlineCacheSlice = createSlice({
   name: 'offlineCache',
-  // Endpoint name -> [{key, data}], most recent first.
-  initialState: {},
+  // Each result is {endpointName, key, data, jsonLength}, most recent first.
+  initialState: { results: [] },
   reducers: {
     resultSaved(state, { payload: { endpointName, key, data, limit } }) {
-      const otherResults = (state[endpointName] ?? []).filter((result) => result.key !== key);
-      state[endpointName] = [{ key, data }, ...otherResults].slice(0, limit);
+      const newResult = { endpointName, key, data, jsonLength: JSON.stringify(data).length };
+      const results = [newResult, ...state.results.filter((result) => result.key !== key)];
+      const surplusResults = results
+        .filter((result) => result.endpointName === endpointName)
+        .slice(limit);
+      state.results = limitTotalLength(
+        results.filter((result) => !surplusResults.includes(result)),
+      );
     },
   },
 });
@@ -66,8 +82,8 @@ function restoreSavedResult(store, cacheKey) {
   if (!query || query.data !== undefined) {
     return;
   }
-  const { endpointName, key } = describeQuery(query);
-  const result = offlineCache[endpointName]?.find((candidate) => candidate.key === key);
+  const { key } = describeQuery(query);
+  const result = offlineCache.results.find((candidate) => candidate.key === key);
   if (result) {
     store.dispatch(
       baseApi.util.upsertQueryEntries([

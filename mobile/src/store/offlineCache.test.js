@@ -39,8 +39,8 @@ async function startApp(responses) {
   };
 }
 
-async function startSignedInApp() {
-  const app = await startApp(ONLINE_RESPONSES);
+async function startSignedInApp(responses = ONLINE_RESPONSES) {
+  const app = await startApp(responses);
   app.store.dispatch(signedIn({ token: 'secret-token', user: buildUser({ homeCity: null }) }));
   return app;
 }
@@ -91,6 +91,13 @@ it('drops the oldest result beyond the limit', async () => {
   const offlineApp = await restartApp(app);
   expect(await offlineApp.readQuery('getEvent', { eventId: '1' })).toBeUndefined();
   expect(await offlineApp.readQuery('getEvent', { eventId: '3' })).toBeDefined();
+});
+
+it('drops the oldest result beyond the total size', async () => {
+  const app = await startSignedInApp({ 'GET /api/events/:id': { name: 'x'.repeat(600000) } });
+  await app.readQuery('getEvent', { eventId: '1' });
+  await app.readQuery('getEvent', { eventId: '2' });
+  expect((await app.readStoredValue()).length).toBeLessThan(700000);
 });
 
 it('does not hide an error that the server sent', async () => {

@@ -10,6 +10,7 @@ from tests.factories.coaching import SKILLS, create_coach, create_confirmed_sess
 from tests.factories.courts import create_court
 from tests.factories.events import create_event
 from tests.factories.images import build_photo_upload
+from tests.factories.matches import Tournament
 from tests.factories.payments import create_payment, pay_for_purchase, save_card
 from tests.factories.registrations import create_registration, register
 from tests.factories.teams import create_team
@@ -63,6 +64,26 @@ async def use_event_features(runtime, leaver, organizer, teammate):
     await pay_for_purchase(leaver, "event", registration["id"])
 
 
+async def use_match_features(runtime, leaver, organizer, opponent):
+    event = await create_event(
+        runtime, organizer.user, start_at=runtime.integrations.clock.get_time() + timedelta(hours=1)
+    )
+    await register(leaver, event)
+    await register(opponent, event)
+    tournament = Tournament(organizer, event, users=[], registration_ids=[])
+    await tournament.publish_draw()
+    await tournament.play_ready_matches()
+
+
+async def use_free_agent_features(runtime, leaver, organizer, partner):
+    path = f"/api/events/{(await create_event(runtime, organizer.user, team_size=2)).id}"
+    await leaver.put_json(f"{path}/free-agents/me", {"note": MARKER})
+    await partner.put_json(f"{path}/free-agents/me", {})
+    await leaver.post_json(
+        f"{path}/free-agent-invitations", {"userId": str(partner.user.id), "teamName": "Side Out"}
+    )
+
+
 async def use_court_features(runtime, leaver):
     court = await create_court(runtime)
     await create_paid_booking(leaver, court)
@@ -88,6 +109,8 @@ async def test_no_table_or_upload_keeps_email_or_name(
     runtime, settings, leaver, organizer, player, sign_in, connect_socket, run_jobs
 ):
     await use_event_features(runtime, leaver, organizer, player)
+    await use_match_features(runtime, leaver, organizer, player)
+    await use_free_agent_features(runtime, leaver, organizer, player)
     await use_court_features(runtime, leaver)
     await use_coaching_features(runtime, leaver, await sign_in(roles=["player", "coach"]), connect_socket)
     await use_account_features(leaver)

@@ -2,9 +2,8 @@ import { StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useToast } from '../components';
-import { useServices } from '../services/ServicesContext';
-import { linkHandled, linkReceived, selectPendingLink } from '../store/pendingLinkSlice';
-import { getLinkPath, getRouteFromPath } from './links';
+import { linkHandled, selectPendingLink } from '../store/pendingLinkSlice';
+import { getRouteFromPath } from './links';
 import { navigationRef } from './navigationRef';
 
 function openRoute({ name, params }) {
@@ -19,23 +18,11 @@ function openRoute({ name, params }) {
   }
 }
 
-/** Opens each incoming link once `routeNames`, the screens now mounted, include its screen. */
-export function DeepLinkListener({ routeNames }) {
+/** Opens each pending link once `routeNames`, the screens now mounted, include its screen. */
+export function PendingLinkListener({ routeNames }) {
   const dispatch = useDispatch();
   const toast = useToast();
-  const { config, deepLinks } = useServices();
   const pendingLink = useSelector(selectPendingLink);
-
-  useEffect(() => {
-    function handleUrl(url) {
-      const path = getLinkPath(url, config.apiUrl);
-      if (path) {
-        dispatch(linkReceived(path));
-      }
-    }
-    deepLinks.getInitialUrl().then(handleUrl);
-    return deepLinks.subscribe(handleUrl);
-  }, [config, deepLinks, dispatch]);
 
   useEffect(() => {
     if (!pendingLink || routeNames.length === 0) {
