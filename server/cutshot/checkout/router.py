@@ -12,7 +12,8 @@ from cutshot.payments.schemas import ReceiptResponse
 router = APIRouter(prefix="/checkout/{kind}/{purchase_id}")
 
 
-@router.get("", tags=["payments"])
+# A hold that expires or is cancelled invalidates the agenda.
+@router.get("", tags=["payments", "agenda"])
 async def get_checkout(
     context: ContextDep, user: CurrentUser, kind: PaymentKind, purchase_id: UUID
 ) -> CheckoutResponse:

@@ -45,7 +45,7 @@ async def send_refund(context: Context, payment: Payment) -> None:
     content = NotificationContent(
         category=NotificationCategory.BOOKING_CONFIRMATION,
         title=f"{format_money(payment.amount_cents)} refunded",
-        body=f"Your payment for {payment.title} is on its way back to your card. It can take 5 to 10 days.",
+        body=f"{payment.title}: the money is on its way back to your card. It can take 5 to 10 days.",
         link="payments",
         is_emailed=True,
     )

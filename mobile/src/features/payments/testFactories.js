@@ -9,7 +9,7 @@ export function buildCheckout(overrides) {
     amountCents: 6000,
     timeZone: 'America/New_York',
     paymentDueAt: new Date(Date.now() + 600000).toISOString(),
-    refundDeadline: '2040-04-15T13:00:00Z',
+    refundDeadline: '2027-04-15T13:00:00Z',
     link: 'events/event-1',
     receipt: null,
     ...overrides,

@@ -14,7 +14,7 @@ export function useCheckoutPayment(purchaseArgs, checkout) {
   const processor = useCardProcessor();
   const cardForm = useCardForm();
   const { data: cards = [], isLoading: isLoadingCards } = useListSavedCardsQuery();
-  const [payForPurchase] = usePayForPurchaseMutation();
+  const [payForPurchase, { isSuccess: isPaid }] = usePayForPurchaseMutation();
   const [chosenCardId, setChosenCardId] = useState();
   const [attempt, setAttempt] = useState({});
 
@@ -72,6 +72,7 @@ export function useCheckoutPayment(purchaseArgs, checkout) {
     cardForm,
     selectedCardId,
     selectCard: setChosenCardId,
+    isPaid,
     pendingMethod: attempt.pendingMethod,
     error: attempt.error,
     declinedCardId: attempt.error?.code === 'card_declined' ? attempt.savedCardId : undefined,

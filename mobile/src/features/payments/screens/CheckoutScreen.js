@@ -54,7 +54,7 @@ export function CheckoutScreen({ navigation, route }) {
   const checkout = query.currentData;
   const isOwed = checkout?.status === 'owed';
   const payment = useCheckoutPayment({ kind, purchaseId }, checkout);
-  const isConfirmed = checkout?.status === 'confirmed';
+  const isConfirmed = payment.isPaid || checkout?.status === 'confirmed';
 
   useEffect(() => {
     if (isConfirmed) {
