@@ -299,7 +299,7 @@ const injectedRtkApi = api
             query: (queryArg) => ({
                 url: `/api/checkout/${encodeURIComponent(String(queryArg.kind))}/${encodeURIComponent(String(queryArg.purchaseId))}`,
             }),
-            providesTags: ['payments'],
+            providesTags: ['payments', 'agenda'],
         }),
         payForPurchase: build.mutation({
             query: (queryArg) => ({
