@@ -1,3 +1,4 @@
+import { createCertifiedCoach } from './support/coaches.js';
 import { publishGuestDraw } from './support/draws.js';
 import { createEvent } from './support/events.js';
 import { expect, test } from './support/fixtures.js';
@@ -57,6 +58,28 @@ test('a cold start without the server shows saved events, the next match and cou
   await expect(findText(page, 'vs Rui Costa')).toBeVisible();
   await openTab(page, 'Courts');
   await expect(page.getByRole('button', { name: /, (Sand|Indoor|Grass), / }).first()).toBeVisible();
+});
+
+test('a cold start without the server shows the saved chat', async ({
+  baseURL,
+  createUser,
+  openApp,
+}) => {
+  const coach = await createCertifiedCoach(createUser);
+  const player = await createUser();
+  const thread = await player.api.post('/api/chat/threads', {
+    coachId: coach.id,
+    playerId: player.id,
+  });
+  const page = await openApp(player, { link: `chats/${thread.id}` });
+  await page.getByLabel('Message', { exact: true }).fill('See you at six.');
+  await page.getByRole('button', { name: 'Send' }).click();
+
+  // A delivered message has a sender id; a queued one does not.
+  await restartWithoutServer(page, baseURL, 'senderId');
+
+  await expect(findText(page, "You're offline")).toBeVisible();
+  await expect(findText(page, 'See you at six.')).toBeVisible();
 });
 
 test('a screen that was never loaded says so, and loads when the server returns', async ({
