@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic.alias_generators import to_snake
 
+from dev.accounts import RALEIGH_CITY_ID
 from tests.access.operations import OPENAPI
 
 UNKNOWN_ID = str(UUID(int=1))
@@ -19,6 +20,13 @@ VALID_VALUES_BY_FORMAT = {
     "date-time": "2027-03-09T15:00:00Z",
     "email": "ana@example.com",
 }
+VALID_VALUES_BY_NAME = {
+    "cityId": RALEIGH_CITY_ID,
+    "homeCityId": RALEIGH_CITY_ID,
+    "endAt": "2027-03-09T16:00:00Z",
+    "timeZone": "America/New_York",
+    "entryCount": 8,
+}
 
 
 def resolve_schema(schema):
@@ -30,6 +38,8 @@ def resolve_schema(schema):
 def build_valid_value(schema, ids, name=""):
     """`ids` maps a snake_case name, such as "event_id", to an existing resource."""
     schema = resolve_schema(schema)
+    if name in VALID_VALUES_BY_NAME:
+        return VALID_VALUES_BY_NAME[name]
     if "enum" in schema or "const" in schema:
         return schema.get("const") or schema["enum"][0]
     if schema.get("format") == "uuid":
