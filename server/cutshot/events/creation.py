@@ -1,19 +1,21 @@
 """Creates events, and publishes and deletes drafts."""
 
 from dataclasses import asdict, dataclass
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from cutshot.context import Context
 from cutshot.core.enums import PaymentMode
 from cutshot.core.errors import ConflictError, InvalidInputError
 from cutshot.courts.models import Court
-from cutshot.events.models import Event, EventStatus
+from cutshot.events.models import Event, EventStatus, EventType
 from cutshot.events.schemas import EventCreate, EventInput
 from cutshot.events.service import lock_organized_event, mark_event_changed
 from cutshot.payments.service import require_in_app_payment
 from cutshot.users.cities import get_city_or_raise
 from cutshot.users.models import User
+
+PICKUP_COMPLETION_DELAY = timedelta(hours=24)
 
 
 class StartInPastError(InvalidInputError):
@@ -70,6 +72,10 @@ def assign_event_fields(event: Event, body: EventInput, venue: Venue) -> None:
     fields = {name: getattr(body, name) for name in EventInput.model_fields} | asdict(venue)
     for name, value in fields.items():
         setattr(event, name, value)
+    if event.type is EventType.PICKUP:
+        event.completes_at = event.start_at + PICKUP_COMPLETION_DELAY
+    elif event.status is EventStatus.DRAFT:
+        event.completes_at = None
 
 
 def require_future_start(context: Context, start_at: datetime) -> None:

@@ -23,7 +23,6 @@ from cutshot.events.service import lock_organized_event, mark_event_changed
 from cutshot.matches.event_changes import apply_event_changes
 from cutshot.matches.state import load_draw_state, require_active_event
 from cutshot.organizer.audience import notify_audience
-from cutshot.organizer.lifecycle import schedule_pickup_completion
 from cutshot.registrations.models import FreeAgent
 from cutshot.registrations.queries import list_participant_ids
 from cutshot.registrations.waitlist import refresh_registrations
@@ -108,7 +107,6 @@ async def update_published_event(context: Context, event: Event, body: EventInpu
     if allows_refund:
         event.rescheduled_at = context.now
     assign_event_fields(event, body, venue)
-    schedule_pickup_completion(event)
     await apply_event_changes(context, event)
     await refresh_registrations(context, event)
 

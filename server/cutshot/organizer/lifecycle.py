@@ -1,12 +1,10 @@
 """Status changes of a published event. Each function takes a locked event."""
 
-from datetime import timedelta
-
 from cutshot.context import Context
 from cutshot.core.enums import PaymentMode
 from cutshot.core.errors import ConflictError
 from cutshot.core.formatting import format_date_time
-from cutshot.events.models import Event, EventStatus, EventType
+from cutshot.events.models import Event, EventStatus
 from cutshot.events.service import mark_event_changed
 from cutshot.matches.completion import finalize_draw, void_unplayed_matches
 from cutshot.matches.state import require_active_event
@@ -15,22 +13,14 @@ from cutshot.registrations.cancellation import cancel_event_registrations, close
 from cutshot.registrations.queries import list_participant_ids
 from cutshot.registrations.waitlist import refresh_registrations
 
-PICKUP_COMPLETION_DELAY = timedelta(hours=24)
-
 
 class EventNotStartedError(ConflictError):
     code = "event_not_started"
 
 
-def schedule_pickup_completion(event: Event) -> None:
-    if event.type is EventType.PICKUP:
-        event.completes_at = event.start_at + PICKUP_COMPLETION_DELAY
-
-
 async def start_event(context: Context, event: Event) -> None:
     await refresh_registrations(context, event)
     event.status = EventStatus.IN_PROGRESS
-    schedule_pickup_completion(event)
     mark_event_changed(context, event)
 
 

@@ -1,7 +1,8 @@
 from datetime import timedelta
 
-from cutshot.events.models import EventStatus, EventType
-from tests.factories.events import create_event
+from cutshot.events.models import EventStatus
+from cutshot.events.schemas import EventSummary
+from tests.factories.events import build_event_body, create_event
 from tests.factories.matches import create_tournament
 from tests.factories.payments import pay_for_purchase
 from tests.factories.registrations import register
@@ -95,8 +96,9 @@ async def test_job_starts_only_the_published_events_that_are_due(runtime, organi
     assert statuses == ["in_progress", "draft", "open"]
 
 
-async def test_pickup_game_completes_24_hours_after_its_start(runtime, organizer, clock, run_jobs):
-    event = await create_event(runtime, organizer.user, type=EventType.PICKUP, format=None)
+async def test_pickup_game_completes_24_hours_after_its_start(organizer, clock, run_jobs):
+    body = build_event_body(type="pickup", format=None)
+    event = EventSummary.model_validate(await organizer.post_json("/api/events", body))
     clock.set_time(event.start_at + timedelta(hours=23, minutes=59))
     await run_jobs()
     assert await get_status(organizer, event) == "in_progress"

@@ -5,6 +5,11 @@ import { PlayoffReview } from '../components/PlayoffReview';
 import { PoolReview } from '../components/PoolReview';
 import { SeedingReview } from '../components/SeedingReview';
 
+function canSeedPlayoff({ playoffStatus, matches }) {
+  const hasStarted = ({ stage, status }) => stage !== 'pool' && ['live', 'final'].includes(status);
+  return playoffStatus === 'ready' || (playoffStatus === 'published' && !matches.some(hasStarted));
+}
+
 function canEditPools({ format, playoffStatus, pools }) {
   const unscoredPools = pools.filter((pool) => !pool.hasScore);
   return format === 'pool_play' && playoffStatus === 'waiting' && unscoredPools.length > 1;
@@ -27,7 +32,7 @@ export function DrawPreviewScreen({ navigation, route }) {
   if (!draw.isPublished || draw.canRedraw) {
     return <SeedingReview event={event} publishedDraw={draw} />;
   }
-  if (draw.playoffStatus === 'ready') {
+  if (canSeedPlayoff(draw)) {
     return <PlayoffReview event={event} />;
   }
   if (canEditPools(draw)) {

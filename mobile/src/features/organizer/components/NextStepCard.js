@@ -26,7 +26,8 @@ function useNextStep(event, draw) {
   }
   if (event.type === 'pickup') {
     const message = 'Matches that you record count toward ratings.';
-    return { message, label: 'Record a match', onPress: openScreen('PickupMatch') };
+    const step = { message, label: 'Record a match', onPress: openScreen('PickupMatch') };
+    return event.status === 'in_progress' ? step : null;
   }
   if (!draw.isPublished) {
     const message = 'When the entries are in, seed them. Publishing the draw closes registration.';

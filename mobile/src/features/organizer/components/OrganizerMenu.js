@@ -23,6 +23,9 @@ export function OrganizerMenu({ event, variant }) {
     !isDraft && createScreenAction('Registrations', 'account-group-outline', 'Registrations'),
     isActive && event.format && createScreenAction('Seeds and draw', 'tournament', 'DrawPreview'),
     isActive &&
+      !event.format &&
+      createScreenAction('Record a match', 'scoreboard-outline', 'PickupMatch'),
+    isActive &&
       event.drawPublishedAt &&
       createScreenAction('Court board', 'view-grid-outline', 'CourtBoard'),
     !isDraft && {
