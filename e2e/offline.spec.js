@@ -5,6 +5,7 @@ import { expect, test } from './support/fixtures.js';
 import { blockServer, goOffline, goOnline, unblockServer } from './support/network.js';
 
 const HOUR_MS = 60 * 60 * 1000;
+const OFFLINE_BANNER = /^You.re offline/;
 const STRAIGHT_SETS = [
   { a: 21, b: 15 },
   { a: 21, b: 15 },
@@ -53,7 +54,7 @@ test('a cold start without the server shows saved events, the next match and cou
 
   await restartWithoutServer(page, baseURL, 'Apex Community Park');
 
-  await expect(findText(page, "You're offline")).toBeVisible();
+  await expect(findText(page, OFFLINE_BANNER)).toBeVisible();
   await expect(findText(page, 'No Signal Open')).toBeVisible();
   await expect(findText(page, 'vs Rui Costa')).toBeVisible();
   await openTab(page, 'Courts');
@@ -78,7 +79,7 @@ test('a cold start without the server shows the saved chat', async ({
   // A delivered message has a sender id; a queued one does not.
   await restartWithoutServer(page, baseURL, 'senderId');
 
-  await expect(findText(page, "You're offline")).toBeVisible();
+  await expect(findText(page, OFFLINE_BANNER)).toBeVisible();
   await expect(findText(page, 'See you at six.')).toBeVisible();
 });
 
@@ -92,7 +93,7 @@ test('a screen that was never loaded says so, and loads when the server returns'
   const event = await createEvent(organizer, clock, { description: 'Bring both jerseys.' });
   const page = await openApp(await createUser({ displayName: 'Ida Voss' }));
   await restartWithoutServer(page, baseURL, 'Ida Voss');
-  await expect(findText(page, "You're offline")).toBeVisible();
+  await expect(findText(page, OFFLINE_BANNER)).toBeVisible();
 
   await openLink(page, `events/${event.id}`);
   await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
