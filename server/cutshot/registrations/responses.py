@@ -74,8 +74,13 @@ def get_payment_state(registration: Registration, paid_cents: int) -> PaymentSta
 
 
 def build_registration(
-    entry: EntryResponse, registration: Registration, waitlist_position: int | None, paid_cents: int
+    event: Event,
+    entry: EntryResponse,
+    registration: Registration,
+    waitlist_position: int | None,
+    paid_cents: int,
 ) -> RegistrationResponse:
+    is_playing = registration.status == RegistrationStatus.CONFIRMED and not entry.is_withdrawn
     return RegistrationResponse(
         **dict(entry),
         event_id=registration.event_id,
@@ -87,6 +92,7 @@ def build_registration(
         is_promotion_paused=registration.is_promotion_paused,
         allows_auto_charge=registration.allows_auto_charge,
         is_drawn=registration.is_drawn,
+        is_missing_from_draw=is_playing and event.draw_published_at is not None and not registration.is_drawn,
         is_checked_in=registration.checked_in_at is not None,
         fee_cents=registration.fee_cents,
         payment_mode=registration.payment_mode,
@@ -104,7 +110,9 @@ async def build_registrations(
         context, PaymentKind.EVENT, [entry.id for entry in entries]
     )
     return [
-        build_registration(entry, row.Registration, row.waitlist_position, paid_amounts.get(entry.id, 0))
+        build_registration(
+            event, entry, row.Registration, row.waitlist_position, paid_amounts.get(entry.id, 0)
+        )
         for entry, row in zip(entries, rows, strict=True)
     ]
 

@@ -118,6 +118,8 @@ class RegistrationResponse(EntryResponse):
     is_promotion_paused: bool
     allows_auto_charge: bool
     is_drawn: bool
+    # Confirmed after the draw was published, so it has no matches until a redraw.
+    is_missing_from_draw: bool
     is_checked_in: bool
     fee_cents: int
     payment_mode: PaymentMode

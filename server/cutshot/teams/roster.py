@@ -4,8 +4,9 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
+from cutshot.chat.models import Block
 from cutshot.context import Context
-from cutshot.core.errors import ConflictError, NotFoundError
+from cutshot.core.errors import ConflictError, ForbiddenError, NotFoundError
 from cutshot.teams.models import Team, TeamMember
 from cutshot.teams.service import (
     add_invited_member,
@@ -31,6 +32,10 @@ class AlreadyMemberError(ConflictError):
     code = "already_member"
 
 
+class InvitationBlockedError(ForbiddenError):
+    code = "invitation_blocked"
+
+
 class LastCaptainError(ConflictError):
     code = "last_captain"
 
@@ -49,6 +54,8 @@ async def require_other_captain(context: Context, team: Team, user_id: UUID) -> 
 async def invite_user(context: Context, team: Team, captain: User, user_id: UUID) -> None:
     if member := await context.session.get(TeamMember, (team.id, user_id)):
         raise AlreadyMemberError(f"user_id={user_id} has status={member.status}", status=member.status)
+    if await context.session.get(Block, {"blocker_id": user_id, "blocked_id": captain.id}):
+        raise InvitationBlockedError(f"user_id={user_id} accepts no invitation from user_id={captain.id}")
     await add_invited_member(context, team, user_id)
     body = f"{captain.display_name} invited you to play for {team.name}."
     await notify_about_team(context, team, [user_id], captain, title="Team invitation", body=body)

@@ -142,6 +142,17 @@ async def test_guests_are_listed_in_pasted_order(make_event, organizer):
     assert [entry["name"] for entry in entries["items"]] == ["Zoe", "Ana"]
 
 
+async def test_guest_added_after_draw_is_flagged_as_missing_from_it(make_event, organizer):
+    path = f"/api/events/{(await make_event()).id}"
+    await organizer.post_json(f"{path}/guest-registrations", {"names": "Zoe\nAna"})
+    await organizer.put_json(f"{path}/draw", {})
+
+    await organizer.post_json(f"{path}/guest-registrations", {"names": "Luis"})
+
+    page = await organizer.get_json(f"{path}/registrations")
+    assert [item["isMissingFromDraw"] for item in page["items"]] == [False, False, True]
+
+
 async def test_guests_past_capacity_need_confirmation(paid_event, organizer):
     response = await organizer.post(
         f"/api/events/{paid_event.id}/guest-registrations", json={"names": "Zoe\nAna"}

@@ -1,8 +1,9 @@
 import pytest
 
+from cutshot.chat.models import Block
 from tests.factories.teams import create_team
 from tests.factories.users import create_user
-from tests.support import get_error
+from tests.support import get_error, insert_rows
 
 
 @pytest.fixture
@@ -106,6 +107,12 @@ async def test_unknown_username_is_reported(team, captain):
 
 async def test_member_cannot_be_invited_again(team, captain, member):
     assert get_error(await invite(captain, team, member.user.username)) == (409, "already_member")
+
+
+async def test_blocked_captain_cannot_invite(runtime, team, captain, player):
+    await insert_rows(runtime, Block(blocker_id=player.user.id, blocked_id=captain.user.id))
+
+    assert get_error(await invite(captain, team, player.user.username)) == (403, "invitation_blocked")
 
 
 async def test_accepting_invitation_confirms_member(team, captain, player):

@@ -18,8 +18,10 @@ export function formatPlayerNames(players) {
   return players.map((player) => player.displayName).join(', ');
 }
 
-export function formatLineupSize({ minimum, maximum }) {
-  return minimum === maximum ? `Pick ${minimum}` : `Pick at least ${minimum}`;
+export function formatLineupCount(selectedCount, { minimum, maximum }) {
+  return minimum === maximum
+    ? `${selectedCount} of ${minimum} picked`
+    : `${selectedCount} picked, at least ${minimum} needed`;
 }
 
 export function describeRefundPolicy({ refundDeadline }, timeZone) {

@@ -6,6 +6,7 @@ export default {
   member_not_found: "That player isn't on this team anymore.",
   already_member: ({ status }) =>
     status === 'invited' ? "You've already invited them." : "They're already on this team.",
+  invitation_blocked: "You can't invite that player.",
   last_captain: 'A team needs a captain. Make someone else a captain first.',
   team_has_registrations: ({ eventName }) =>
     `This team is registered for ${eventName}. Cancel that entry first.`,

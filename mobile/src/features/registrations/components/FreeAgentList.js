@@ -6,6 +6,7 @@ import { usePagedList } from '../../../api/usePagedList';
 import { Avatar, Button, ListRow, PagedList, SkeletonList } from '../../../components';
 import { useIsOffline } from '../../../services/connectivity';
 import { useCurrentUser } from '../../auth/hooks/useCurrentUser';
+import { formatRating } from '../../rankings/ratingText';
 import { InviteFreeAgentSheet } from './InviteFreeAgentSheet';
 
 function FreeAgentRow({ freeAgent, division, onInvite }) {
@@ -13,7 +14,8 @@ function FreeAgentRow({ freeAgent, division, onInvite }) {
   const isOffline = useIsOffline();
   const { user, note, rating } = freeAgent;
   const isViewer = useCurrentUser().id === user.id;
-  const ratingText = rating === null ? `Unrated in ${division}` : `${division} · ${rating}`;
+  const ratingText =
+    rating === null ? `Unrated in ${division}` : `${division} · ${formatRating(rating)}`;
 
   return (
     <ListRow

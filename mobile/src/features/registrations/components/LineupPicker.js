@@ -8,7 +8,7 @@ import {
   Text,
   Touchable,
 } from '../../../components';
-import { formatLineupSize } from '../registrationText';
+import { formatLineupCount } from '../registrationText';
 
 function PlayerCheckbox({ member, isSelected, onToggle }) {
   const { user, isRegistered } = member;
@@ -56,7 +56,7 @@ export function LineupPicker({ team, size, lineup }) {
       <SectionHeader
         variant="overline"
         title="Lineup"
-        detail={`${formatLineupSize(size)} · ${lineup.selectedIds.length} selected`}
+        detail={formatLineupCount(lineup.selectedIds.length, size)}
       />
       <ListGroup>
         {team.members.map((member) => (

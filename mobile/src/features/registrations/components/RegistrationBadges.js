@@ -9,6 +9,7 @@ export function RegistrationBadges({ registration }) {
       <Badge {...getStatusBadge(registration)} />
       {paymentBadge ? <Badge {...paymentBadge} /> : null}
       {registration.isShort ? <Badge label="Short lineup" tone="error" /> : null}
+      {registration.isMissingFromDraw ? <Badge label="Not in the draw" tone="warning" /> : null}
     </Row>
   );
 }

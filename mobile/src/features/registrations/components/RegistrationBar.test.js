@@ -82,7 +82,7 @@ it('sends the consent to an automatic charge with a waitlist registration', asyn
     [REGISTER]: buildRegistration({ status: 'waitlisted', waitlistPosition: 2 }),
   });
   await press('Join waitlist');
-  await press(/Charge my card/, 'switch');
+  fireEvent(await screen.findByRole('switch', { name: /Charge my card/ }), 'valueChange', true);
   await press('Join the waitlist');
   await expectRequest(fakeApi, REGISTER, { allowsAutoCharge: true });
 });

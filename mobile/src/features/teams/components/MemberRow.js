@@ -9,6 +9,7 @@ import { useToastMutation } from '../../../api/useToastMutation';
 import { ActionSheet, Avatar, Badge, IconButton, ListRow } from '../../../components';
 import { useIsOffline } from '../../../services/connectivity';
 import { useCurrentUser } from '../../auth/hooks/useCurrentUser';
+import { formatRating } from '../../rankings/ratingText';
 import { useConfirmedMutation } from '../../registrations/hooks/useConfirmedMutation';
 
 function MemberMenu({ team, member }) {
@@ -67,7 +68,7 @@ export function MemberRow({ team, member }) {
     <ListRow
       leading={<Avatar name={user.displayName} photoUrl={user.photoUrl} highlighted={isViewer} />}
       title={isViewer ? `${user.displayName} (you)` : user.displayName}
-      subtitle={rating ? `${rating.division} · ${rating.value}` : `@${user.username}`}
+      subtitle={rating ? `${rating.division} · ${formatRating(rating.value)}` : `@${user.username}`}
       onPress={() =>
         navigation.navigate('PlayerRating', { userId: user.id, division: rating?.division })
       }

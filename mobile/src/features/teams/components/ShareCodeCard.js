@@ -33,34 +33,38 @@ export function ShareCodeCard({ team }) {
   }
 
   return (
-    <Card variant="inset" padding="md">
-      <Row>
-        <Touchable label="Show the QR code" onPress={() => setIsSheetVisible(true)}>
-          <QrCode value={joinUrl} label="QR code" size={60} />
-        </Touchable>
-        <Stack gap={null} flex>
-          <Text variant="overline" color="textSecondary">
-            Share code
-          </Text>
-          <Text variant="numeral" selectable>
-            {team.shareCode}
-          </Text>
-        </Stack>
-        <IconButton icon="content-copy" label="Copy the code" variant="plain" onPress={copyCode} />
-        <IconButton
-          icon="share-variant-outline"
-          label="Share the code"
-          variant="plain"
-          onPress={shareInvitation}
-        />
-      </Row>
+    <>
+      <Card variant="inset" padding="md">
+        <Row gap="md">
+          <Touchable label="Show the QR code" onPress={() => setIsSheetVisible(true)}>
+            <QrCode value={joinUrl} label="QR code" size={52} />
+          </Touchable>
+          <Stack gap={null} flex>
+            <Text variant="overline" color="textSecondary">
+              Share code
+            </Text>
+            <Text variant="numeral" selectable>
+              {team.shareCode}
+            </Text>
+          </Stack>
+          <IconButton
+            icon="content-copy"
+            label="Copy the code"
+            variant="plain"
+            onPress={copyCode}
+          />
+        </Row>
+      </Card>
+      <Button
+        label="Share the invite link"
+        icon="share-variant-outline"
+        variant="outline"
+        onPress={shareInvitation}
+      />
       <BottomSheet
         visible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
         title={`Join ${team.name}`}
-        footer={
-          <Button label="Share the link" icon="share-variant-outline" onPress={shareInvitation} />
-        }
       >
         <Stack align="center">
           <QrCode value={joinUrl} label={`QR code to join ${team.name}`} size={220} />
@@ -70,6 +74,6 @@ export function ShareCodeCard({ team }) {
           </Text>
         </Stack>
       </BottomSheet>
-    </Card>
+    </>
   );
 }

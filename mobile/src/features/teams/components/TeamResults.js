@@ -3,9 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { ListGroup, ListRow, QueryState, SkeletonList } from '../../../components';
 import { ResultMark } from './TeamRecord';
 
-function describeResult({ sets, eventName }) {
+function describeResult({ outcome, sets, eventName }) {
   const scores = sets.map((set) => `${set.a}–${set.b}`).join(', ');
-  return `${scores || 'Forfeit'} · ${eventName}`;
+  const isForfeit = outcome === 'forfeit' || outcome === 'double_forfeit';
+  return `${isForfeit ? 'Forfeit' : scores} · ${eventName}`;
 }
 
 export function TeamResults({ recordQuery }) {

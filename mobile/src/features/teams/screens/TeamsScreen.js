@@ -14,12 +14,12 @@ export function TeamsScreen({ navigation }) {
       footer={
         <Row>
           <Button
-            label="Join with a code"
+            label="Join by code"
             variant="secondary"
             onPress={() => navigation.navigate('JoinTeam')}
             flex
           />
-          <Button label="Create a team" onPress={() => navigation.navigate('CreateTeam')} flex />
+          <Button label="New team" onPress={() => navigation.navigate('CreateTeam')} flex />
         </Row>
       }
     >
