@@ -1963,6 +1963,7 @@ export type RegistrationResponse = {
     isPromotionPaused: boolean;
     allowsAutoCharge: boolean;
     isDrawn: boolean;
+    isMissingFromDraw: boolean;
     isCheckedIn: boolean;
     feeCents: number;
     paymentMode: PaymentMode;
