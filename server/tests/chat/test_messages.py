@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from tests.factories.coaching import create_coach
+from tests.factories.coaching import create_coach, create_requested_session
 from tests.support import get_error
 
 
@@ -90,3 +90,12 @@ async def test_player_cannot_message_uncertified_coach(runtime, player, admin):
     pair = {"coachId": str(admin.user.id), "playerId": str(player.user.id)}
 
     assert get_error(await player.post("/api/chat/threads", json=pair)) == (403, "chat_not_allowed")
+
+
+async def test_coach_can_start_thread_only_with_player_who_has_a_session(player, coach):
+    pair = {"coachId": str(coach.user.id), "playerId": str(player.user.id)}
+    assert get_error(await coach.post("/api/chat/threads", json=pair)) == (403, "chat_not_allowed")
+
+    await create_requested_session(player, coach, duration_minutes=30)
+
+    assert (await coach.post_json("/api/chat/threads", pair))["peerRole"] == "player"
