@@ -35,7 +35,7 @@ export function HubOverview({ hub, refetchHub }) {
       {user.roles.includes('coach') && (
         <>
           <StatStrip stats={stats} />
-          <HubRequests query={requestsQuery} />
+          <HubRequests query={requestsQuery} requestCount={hub.requestCount} />
           <NextPayoutCard />
         </>
       )}

@@ -24,10 +24,10 @@ function RequestCard({ session }) {
   );
 }
 
-export function HubRequests({ query }) {
+export function HubRequests({ query, requestCount }) {
   return (
     <Stack>
-      <SectionHeader title="Requests" />
+      <SectionHeader title="Requests" detail={requestCount > 0 && `${requestCount} waiting`} />
       <QueryState query={query} skeleton={<SkeletonList count={1} />}>
         {() =>
           query.items.length === 0 ? (
