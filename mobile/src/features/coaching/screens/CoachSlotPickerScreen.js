@@ -55,7 +55,7 @@ function CoachSlotPicker({ coach, startsWithTrial }) {
     <PriceBar
       caption={startAt ? formatDateTime(startAt, coach.timeZone) : 'Pick a start time'}
       price={formatPrice(slotsQuery.currentData.amountCents)}
-      unit={`${durationMinutes} min`}
+      unit={`for ${durationMinutes} min`}
       action={{
         label: terms.actionLabel,
         disabled: isOffline || !startAt,
