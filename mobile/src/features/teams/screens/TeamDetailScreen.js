@@ -21,6 +21,8 @@ import { TeamRecord } from '../components/TeamRecord';
 import { TeamResults } from '../components/TeamResults';
 import { TeamRoster } from '../components/TeamRoster';
 
+const LONG_NAME_LENGTH = 24;
+
 const TAB_OPTIONS = [
   { value: 'roster', label: 'Roster' },
   { value: 'results', label: 'Results' },
@@ -39,7 +41,9 @@ function TeamHeading({ team }) {
         highlighted={team.viewerStatus === 'confirmed'}
       />
       <Stack gap={null} flex>
-        <Text variant="headline">{team.name}</Text>
+        <Text variant={team.name.length > LONG_NAME_LENGTH ? 'subsection' : 'headline'}>
+          {team.name}
+        </Text>
         <Text variant="meta" color="textSecondary">
           {team.isDisbanded ? `Founded in ${year}` : `Playing together since ${year}`}
         </Text>
