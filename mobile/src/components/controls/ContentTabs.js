@@ -15,6 +15,7 @@ export function ContentTabs({ options, value, onChange }) {
         ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
         {options.map((option) => {

@@ -12,7 +12,7 @@ export function FieldFrame({ label, error, hint, flex, children }) {
       ) : null}
       {children}
       {error ? (
-        <Text variant="meta" color="error" role="alert" aria-live="polite">
+        <Text variant="meta" color="error" role="alert" accessibilityLiveRegion="polite">
           {error}
         </Text>
       ) : null}

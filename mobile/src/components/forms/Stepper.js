@@ -34,7 +34,13 @@ export function Stepper({
           disabled={disabled || value <= min}
           onPress={() => onChange(Math.max(value - step, min))}
         />
-        <Text variant="cardTitle" align="center" tabular aria-live="polite" style={styles.value}>
+        <Text
+          variant="cardTitle"
+          align="center"
+          tabular
+          accessibilityLiveRegion="polite"
+          style={styles.value}
+        >
           {formatValue(value)}
         </Text>
         <IconButton

@@ -13,7 +13,7 @@ export function SwitchRow({ title, subtitle, icon, value, onChange, disabled }) 
       icon={icon}
       trailing={
         <Switch
-          aria-label={title}
+          accessibilityLabel={title}
           value={Boolean(value)}
           onValueChange={onChange}
           disabled={disabled}

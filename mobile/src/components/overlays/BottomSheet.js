@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -11,6 +11,7 @@ import { Row, Stack } from '../layout/Stack';
 import { ContentInsetContext } from '../screens/ContentInsetContext';
 import { OverlayOutlet } from './OverlayOutlet';
 import { QueuedModal } from './QueuedModal';
+import { SheetScrollView } from './SheetScrollView';
 
 const DISMISS_DRAG_DISTANCE = 80;
 
@@ -48,9 +49,7 @@ function SheetPanel({ title, onClose, footer, scroll = true, children }) {
       </GestureHandlerRootView>
       <ContentInsetContext value={0}>
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <SheetScrollView contentContainerStyle={styles.content}>{children}</SheetScrollView>
         ) : (
           <View style={[styles.content, styles.shrinkable]}>{children}</View>
         )}

@@ -1,4 +1,5 @@
 import { createContext, useCallback, useContext, useEffect, useId, useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 const ModalQueueContext = createContext(null);
 
@@ -33,6 +34,8 @@ export function useModalQueue(visible) {
     if (!visible) {
       return undefined;
     }
+    // A keyboard that belongs to the view behind would cover the modal.
+    Keyboard.dismiss();
     setRequestedIds((ids) => [...ids, id]);
     return () => setRequestedIds((ids) => ids.filter((otherId) => otherId !== id));
   }, [visible, id, setRequestedIds]);

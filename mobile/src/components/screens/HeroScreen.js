@@ -47,6 +47,7 @@ export function HeroScreen({
           padded={false}
           gap="sm"
           onRefresh={onRefresh}
+          refreshOffset={insets.top}
           onScroll={handleScroll}
           scrollEventThrottle={32}
         >

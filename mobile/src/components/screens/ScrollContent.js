@@ -6,13 +6,14 @@ import { useRefreshControl } from './useRefreshControl';
 
 export function ScrollContent({
   onRefresh,
+  refreshOffset,
   padded = true,
   gap = 'lg',
   footerHeight = 0,
   ...props
 }) {
   const { spacing } = useTheme();
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = useRefreshControl(onRefresh, refreshOffset);
   const paddingBottom = useContentBottomInset();
 
   return (

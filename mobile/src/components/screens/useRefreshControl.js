@@ -4,7 +4,7 @@ import { useTheme } from '../../theme';
 import { usePendingPress } from '../controls/usePendingPress';
 
 /** Returns a `refreshControl` element that spins until the promise from `onRefresh` settles. */
-export function useRefreshControl(onRefresh) {
+export function useRefreshControl(onRefresh, topOffset = 0) {
   const { colors } = useTheme();
   const { isPending, handlePress } = usePendingPress(onRefresh);
 
@@ -15,6 +15,7 @@ export function useRefreshControl(onRefresh) {
     <RefreshControl
       refreshing={isPending}
       onRefresh={handlePress}
+      progressViewOffset={topOffset}
       tintColor={colors.accentText}
       colors={[colors.onAccent]}
       progressBackgroundColor={colors.accent}

@@ -53,7 +53,7 @@ export function Scoreboard({ match, viewerSide }) {
             variant="display"
             color={score ? 'text' : 'textTertiary'}
             tabular
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
           >
             {score ? `${score.a}–${score.b}` : 'vs'}
           </Text>

@@ -15,14 +15,14 @@ function buildLeaderboard(rowCount, viewer) {
   return { ...buildPage(rows), viewer };
 }
 
-function renderRankings(viewerOverrides) {
+function renderRankings(viewerOverrides, rowCount = 5) {
   const viewer = buildDivisionRating({ division: 'A', ...viewerOverrides });
   const history = [buildRatedMatch(), buildRatedMatch({ ratingBefore: 1580, ratingAfter: 1598 })];
   return renderScreen(RankingsScreen, {
     responses: {
       'GET /api/players/user-1/ratings': { user: buildUser(), ratings: [viewer] },
       'GET /api/players/user-1/ratings/:division/history': buildPage(history),
-      'GET /api/rankings/A': buildLeaderboard(5, viewer),
+      'GET /api/rankings/A': buildLeaderboard(rowCount, viewer),
       'GET /api/rankings/Novice': buildLeaderboard(
         0,
         buildDivisionRating({ rank: null, matchCount: 0, remainingMatchCount: 5 }),
@@ -56,6 +56,14 @@ describe('RankingsScreen', () => {
     await renderRankings();
 
     expect(await screen.findByLabelText('Rating chart, from 1,580 to 1,612')).toBeOnTheScreen();
+  });
+
+  it('mounts only the first screen of 1,000 leaderboard rows', async () => {
+    await renderRankings({}, 1000);
+
+    const mountedRows = await screen.findAllByLabelText(/^Player \d+, rank/);
+
+    expect(mountedRows.length).toBeLessThan(30);
   });
 
   it('opens a player from the podium', async () => {
