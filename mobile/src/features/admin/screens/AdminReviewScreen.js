@@ -35,7 +35,6 @@ export function AdminReviewScreen({ navigation }) {
         <Button
           label="Directory"
           accessibilityLabel="Court directory"
-          icon="map-marker-outline"
           variant="secondary"
           size="small"
           rounded

@@ -1,5 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { object, string } from 'yup';
 import { getErrorMessage } from '../../../api/errorMessages';
 import { useSendSignInEmailMutation } from '../../../api/generatedApi';
@@ -28,6 +29,7 @@ const signInSchema = object({
 
 export function SignInScreen({ navigation }) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const [sendSignInEmail, { isLoading }] = useSendSignInEmailMutation();
   const { control, handleSubmit, setError } = useForm({
     resolver: yupResolver(signInSchema),
@@ -50,7 +52,7 @@ export function SignInScreen({ navigation }) {
       <ScrollContent padded={false} gap="sm" footerHeight={56} bounces={false}>
         <SignInCover />
         <OfflineBanner message="You're offline. Connect to sign in." />
-        <Stack style={styles.form}>
+        <Stack style={[styles.form, { paddingBottom: insets.bottom }]}>
           <Logo />
           <Text variant="subsection" color="textSecondary" role="none" style={styles.tagline}>
             {'Find a game. Book a court.\nClimb the rankings.'}
