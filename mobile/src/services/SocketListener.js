@@ -13,7 +13,7 @@ export function SocketListener() {
   const socket = useSocket();
   const token = useSelector(selectToken);
   const isOffline = useIsOffline();
-  const hasMissedEvents = useRef(false);
+  const hasLostConnection = useRef(false);
   const reconnectTimeoutId = useRef(null);
 
   useEffect(() => {
@@ -27,19 +27,19 @@ export function SocketListener() {
 
   useEffect(() => {
     // Skip the rest of the backoff delay once the server is known to be reachable.
-    if (!isOffline && hasMissedEvents.current && !socket.connected) {
+    if (!isOffline && hasLostConnection.current && !socket.connected) {
       socket.disconnect().connect();
     }
   }, [socket, isOffline]);
 
-  // The server keeps no events for an absent client, so a new connection refetches active queries.
+  // The server keeps no events for an absent client, so every connection refetches active queries.
   const refetchActiveQueries = () => dispatch(baseApi.internalActions.onOnline());
 
   function handleConnectionLoss(reason) {
     if (reason === 'io client disconnect') {
       return;
     }
-    hasMissedEvents.current = true;
+    hasLostConnection.current = true;
     // The client does not retry after a refused handshake or a disconnect by the server. If the
     // session was revoked, the refetch gets a 401 and signs the user out.
     if (!socket.active) {
@@ -51,12 +51,7 @@ export function SocketListener() {
 
   useSocketEvent('disconnect', handleConnectionLoss);
   useSocketEvent('connect_error', handleConnectionLoss);
-  useSocketEvent('connect', () => {
-    if (hasMissedEvents.current) {
-      hasMissedEvents.current = false;
-      refetchActiveQueries();
-    }
-  });
+  useSocketEvent('connect', refetchActiveQueries);
   useSocketEvent('data:stale', ({ tags }) => dispatch(baseApi.util.invalidateTags(tags)));
 
   return null;

@@ -55,11 +55,6 @@ export function formatTimeAgo(value) {
   return elapsed.asDays() < 7 ? `${elapsed.days()}d ago` : formatDate(value);
 }
 
-/** Formats a wall-clock time: "18:30" gives "6:30 PM". */
-export function formatClockTime(clockTime) {
-  return moment.utc(clockTime, 'HH:mm').format('h:mm A');
-}
-
 export function formatDuration(totalMinutes) {
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;

@@ -26,6 +26,6 @@ it.each([
   expect(parseMoney(text)).toBe(expected);
 });
 
-it.each(['', '$', 'ten', '-5', '1.234', '1e3', '1,2,3', null])('rejects %p', text => {
+it.each(['', '$', 'ten', '-5', '1.234', '1e3', '1,2,3', null])('rejects %p', (text) => {
   expect(parseMoney(text)).toBeNull();
 });

@@ -10,7 +10,7 @@ export function formatOrdinal(number) {
 }
 
 /** Lowercases `text`, removes accents and apostrophes, and reduces separators to one space. */
-export function normalizeSearchText(text) {
+function normalizeSearchText(text) {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f'’.]/g, '')
