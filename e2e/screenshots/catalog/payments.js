@@ -24,8 +24,10 @@ async function getCheckoutLink(api) {
 async function getPaidPurchaseParams(api) {
   const { items } = await api.get('/api/agenda/upcoming');
   const { items: receipts } = await api.get('/api/payments');
-  const { kind, purchaseId } = items.findLast((item) =>
-    receipts.some(({ link, status }) => link === item.link && status === 'paid'),
+  const { kind, purchaseId } = items.findLast(
+    (item) =>
+      item.kind === 'court' &&
+      receipts.some(({ link, status }) => link === item.link && status === 'paid'),
   );
   return { kind, purchaseId };
 }

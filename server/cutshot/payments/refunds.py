@@ -40,6 +40,7 @@ async def send_refund(context: Context, payment: Payment) -> None:
     payment.status = PaymentStatus.REFUNDED
     payment.refunded_at = context.now
     payment.process_at = None
+    context.invalidate_tags(filter(None, [payment.user_id, payment.payee_id]), "payments")
     if payment.user_id is None:
         return
     content = NotificationContent(
@@ -50,4 +51,3 @@ async def send_refund(context: Context, payment: Payment) -> None:
         is_emailed=True,
     )
     await notify_users(context, [payment.user_id], content)
-    context.invalidate_tags([payment.user_id], "payments")

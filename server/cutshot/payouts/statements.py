@@ -89,6 +89,6 @@ async def list_unsent_statements(context: Context, payee_id: UUID) -> list[State
     rows = await context.session.execute(
         statement.where(or_(Payout.id.is_(None), Payout.status == PayoutStatus.PENDING))
         .where(columns.collected_cents > columns.refunded_cents)
-        .order_by(SOURCES.c.is_finished.desc(), SOURCES.c.start_at)
+        .order_by(SOURCES.c.is_finished.desc(), SOURCES.c.end_at)
     )
     return [build_statement(row) for row in rows]

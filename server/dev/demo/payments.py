@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from sqlalchemy import select, update
+from sqlalchemy import delete, insert, select, update
 
 from cutshot.notifications.models import Notification
 from cutshot.payments import cards
@@ -41,9 +41,19 @@ async def mark_old_notifications_read(state: DemoState) -> None:
         )
 
 
+async def sort_notifications(state: DemoState) -> None:
+    """Reinsert the rows by created_at: the inbox orders by id, and the demo steps move the clock back."""
+    columns = [column for column in Notification.__table__.columns if column.name != "id"]
+    deleted_rows = delete(Notification).returning(*columns).cte()
+    sorted_rows = select(deleted_rows).order_by(deleted_rows.c.created_at)
+    async with state.runtime.open_context() as context:
+        await context.session.execute(insert(Notification).from_select(deleted_rows.c.keys(), sorted_rows))
+
+
 async def create_demo_payments(state: DemoState) -> None:
     await save_cards(state, "maya")
     # The coach stays without a payout account, to show the onboarding.
     await complete_onboarding(state, "omar")
     await send_due_payouts(state.runtime)
     await mark_old_notifications_read(state)
+    await sort_notifications(state)

@@ -10,6 +10,7 @@ from cutshot.payments.processing import RETRY_DELAY
 from cutshot.payments.service import request_refunds
 from cutshot.payouts.amounts import compute_fee_cents
 from cutshot.payouts.transfers import send_due_payouts
+from cutshot.rules.formats import Recurrence
 from tests.factories.events import create_event
 from tests.factories.payments import assert_reconciled, complete_onboarding, create_payment
 from tests.support import get_error
@@ -19,9 +20,9 @@ from tests.support import get_error
 def collect_payments(runtime, organizer, player, clock):
     """Create an event, later than the previous one, with one payment per amount."""
 
-    async def create_event_with_payments(*amounts, status=EventStatus.COMPLETED):
+    async def create_event_with_payments(*amounts, status=EventStatus.COMPLETED, **event_fields):
         clock.advance_time(RETRY_DELAY)
-        event = await create_event(runtime, organizer.user, status=status)
+        event = await create_event(runtime, organizer.user, status=status, **event_fields)
         fields = {"payee_id": organizer.user.id, "source_id": event.id}
         return [
             await create_payment(runtime, player.user, PaymentKind.EVENT, uuid4(), amount_cents, **fields)
@@ -139,6 +140,14 @@ async def test_overview_totals_sent_and_unsent_money(runtime, payee, collect_pay
 
     assert (overview["sentCents"], overview["unsentCents"]) == (1900, 9500)
     assert overview["nextStatement"]["netCents"] == 3800
+
+
+async def test_next_statement_is_of_event_that_ends_first(payee, collect_payments):
+    recurrence = Recurrence(frequency="weekly", week_count=8)
+    await collect_payments(4000, status=EventStatus.OPEN, name="League", recurrence=recurrence)
+    await collect_payments(4000, status=EventStatus.OPEN, name="Tournament")
+
+    assert (await payee.get_json("/api/payouts/overview"))["nextStatement"]["title"] == "Tournament"
 
 
 async def test_statements_omit_other_payees(player, collect_payments):

@@ -17,7 +17,9 @@ function groupRows(items, getHeading) {
 export function buildUpcomingRows({ actionItems, items }) {
   return [
     ...groupRows(actionItems, () => 'Needs your attention'),
-    ...groupRows(items, ({ startAt, timeZone }) => formatRelativeDay(startAt, timeZone)),
+    ...groupRows(items, ({ status, startAt, timeZone }) =>
+      status === 'live' ? 'Happening now' : formatRelativeDay(startAt, timeZone),
+    ),
   ];
 }
 

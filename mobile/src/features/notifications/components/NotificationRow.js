@@ -45,6 +45,6 @@ const useStyles = makeStyles(({ colors, radii, spacing }) => ({
     height: 10,
     marginTop: spacing.xs,
     borderRadius: radii.pill,
-    backgroundColor: colors.accent,
+    backgroundColor: colors.accentText,
   },
 }));

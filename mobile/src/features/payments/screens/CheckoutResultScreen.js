@@ -33,7 +33,7 @@ function PaidPurchase({ kind, checkout }) {
         <DetailRow label="Paid with" value={formatCardName(cardBrand, cardLastDigits)} />
         <DetailRow label="Receipt" value={number} />
       </PurchaseSummary>
-      <RefundTerms checkout={checkout} />
+      <RefundTerms kind={kind} checkout={checkout} />
       <NotificationPermissionCard message="Get a reminder before it starts, and hear about changes." />
     </>
   );

@@ -14,10 +14,13 @@ import { PURCHASE_KINDS } from '../purchaseKinds';
 function PayBar({ amountCents, payment }) {
   const isOffline = useIsOffline();
   const amount = formatExactMoney(amountCents);
+  // The failure notice can be scrolled out of view while the card form is on screen.
+  const isDeclined = payment.error?.code === 'card_declined';
 
   return (
     <PriceBar
-      caption="Total"
+      caption={isDeclined ? 'Card declined' : 'Total'}
+      captionColor={isDeclined ? 'error' : 'textSecondary'}
       price={amount}
       action={{
         label: payment.error ? 'Try again' : 'Pay now',
@@ -93,7 +96,7 @@ export function CheckoutScreen({ navigation, route }) {
           ) : (
             <>
               <PurchaseSummary kind={kind} checkout={checkout} />
-              <RefundTerms checkout={checkout} />
+              <RefundTerms kind={kind} checkout={checkout} />
               {payment.error ? <PaymentFailureNotice error={payment.error} /> : null}
               <PaymentMethods payment={payment} />
             </>
