@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useRemoveSavedCardMutation, useSetDefaultCardMutation } from '../../../api/generatedApi';
 import { useToastMutation } from '../../../api/useToastMutation';
-import { ActionSheet, Badge, IconButton, ListGroup, useConfirm } from '../../../components';
+import { ActionSheet, IconButton, ListGroup, useConfirm } from '../../../components';
 import { useIsOffline } from '../../../services/connectivity';
 import { formatCardName } from '../paymentText';
 import { SavedCardRow } from './SavedCardRow';
@@ -37,16 +37,13 @@ export function SavedCardList({ cards }) {
             key={card.id}
             card={card}
             trailing={
-              <>
-                {card.isDefault && <Badge tone="accent" label="Default" />}
-                <IconButton
-                  variant="plain"
-                  icon="dots-horizontal"
-                  label={`Options for ${getCardName(card)}`}
-                  disabled={isOffline}
-                  onPress={() => setMenu({ card, isVisible: true })}
-                />
-              </>
+              <IconButton
+                variant="plain"
+                icon="dots-horizontal"
+                label={`Options for ${getCardName(card)}`}
+                disabled={isOffline}
+                onPress={() => setMenu({ card, isVisible: true })}
+              />
             }
           />
         ))}
