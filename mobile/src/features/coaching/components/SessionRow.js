@@ -12,7 +12,7 @@ function getAttentionBadge(session) {
     return { label: 'Unpaid', tone: 'warning' };
   }
   const needsNote = session.status === 'completed' && !session.hasNote && session.player.username;
-  return needsNote ? { label: 'Needs a note', tone: 'accent' } : null;
+  return needsNote ? { label: 'No note', tone: 'accent' } : null;
 }
 
 /** A session as its coach sees it in a list. */

@@ -12,10 +12,8 @@ function DayRow({ dayName, windows, onAdd, onRemove }) {
 
   return (
     <Row style={styles.row}>
-      <Text variant="bodyStrong" style={styles.dayName}>
-        {dayName.slice(0, 3)}
-      </Text>
       <Stack gap={null} align="flex-start" flex>
+        <Text variant="bodyStrong">{dayName}</Text>
         {windows.length === 0 && <Text color="textTertiary">Off</Text>}
         {windows.map((window) => (
           <RemovableChip
@@ -67,5 +65,4 @@ export function WeeklyHoursEditor({ windows, onChange }) {
 
 const useStyles = makeStyles(({ spacing }) => ({
   row: { paddingLeft: spacing.lg, paddingRight: spacing.md, paddingVertical: spacing.sm },
-  dayName: { minWidth: 48 },
 }));
