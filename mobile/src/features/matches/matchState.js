@@ -25,6 +25,11 @@ export function isUnfinished(match) {
   return match.status === 'scheduled' || match.status === 'live';
 }
 
+/** Whether `registrationId` has a score in `matches`. A forfeit has none. */
+export function hasPlayed(matches, registrationId) {
+  return matches.some((match) => match.sets.length > 0 && findSideOf(match, registrationId));
+}
+
 export function countSetsWon(sets, side) {
   return sets.filter((set) => set[side] > set[getOpposingSide(side)]).length;
 }

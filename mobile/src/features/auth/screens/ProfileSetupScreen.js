@@ -29,7 +29,7 @@ const REQUESTABLE_ROLES = [
   {
     role: 'coach',
     title: 'Coach players',
-    subtitle: "We'll ask for your certification",
+    subtitle: 'Then add your certification in Profile',
     icon: 'whistle-outline',
   },
 ];

@@ -11,8 +11,8 @@ import { useLiveEvent } from '../hooks/useLiveEvent';
 import { isUnfinished } from '../matchState';
 
 function getScoringLabel({ match, canScore, canCorrect }) {
-  if (match.status === 'final') {
-    return canCorrect ? 'Correct the score' : null;
+  if (canCorrect) {
+    return match.status === 'void' ? 'Enter the score' : 'Correct the score';
   }
   return canScore ? 'Score this match' : null;
 }

@@ -8,10 +8,10 @@ import { getStatusBadge } from '../registrationText';
 import { EntryAvatar } from './EntryAvatar';
 
 export function ReplaceSheet({ registration, visible, onClose }) {
-  const { currentData: waitlist } = useListRegistrationsQuery({
-    eventId: registration.eventId,
-    status: 'waitlisted',
-  });
+  const { data: waitlist } = useListRegistrationsQuery(
+    { eventId: registration.eventId, status: 'waitlisted' },
+    { skip: !visible },
+  );
   const [replaceEntry] = useToastMutation(useReplaceEntryMutation, {
     successMessage: `${registration.name} was replaced.`,
   });

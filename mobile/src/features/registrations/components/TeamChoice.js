@@ -30,7 +30,7 @@ export function TeamChoice({ viewer, team, lineup, onSelectTeam, onOpenScreen })
       {lineup.missingPlayerCount > 0 ? (
         <Notice
           tone="warning"
-          message={`${team.name} needs ${pluralize(lineup.missingPlayerCount, 'more player')} for this event.`}
+          message={`${team.name} needs ${pluralize(lineup.missingPlayerCount, 'more player')} for this event. Invited players count once they accept.`}
           action={{
             label: 'Invite players',
             onPress: () => onOpenScreen('TeamDetail', { teamId: team.id }),

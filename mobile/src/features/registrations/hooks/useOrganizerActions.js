@@ -1,5 +1,6 @@
 import {
   useApproveRegistrationMutation,
+  useGetDrawQuery,
   useMoveRegistrationToWaitlistMutation,
   useRefundRegistrationMutation,
   useReleaseRegistrationMutation,
@@ -9,6 +10,7 @@ import {
 import { useToastMutation } from '../../../api/useToastMutation';
 import { useToast } from '../../../components';
 import { formatMoney } from '../../../utils/money';
+import { hasPlayed } from '../../matches/matchState';
 import { isPaidInApp } from '../registrationText';
 import { useCapacityMutation } from './useCapacityMutation';
 import { useConfirmedMutation } from './useConfirmedMutation';
@@ -31,8 +33,9 @@ function getRemovalLabel(registration, removesEntry) {
 }
 
 /** Returns `listActions(registration)`: the action sheet's entries for that registration. */
-export function useOrganizerActions({ isFinished, onReplace }) {
+export function useOrganizerActions({ eventId, isFinished, onReplace }) {
   const toast = useToast();
+  const matches = useGetDrawQuery({ eventId }).currentData?.matches ?? [];
   const approveRegistration = useCapacityMutation(useApproveRegistrationMutation);
   const [updateAttendance] = useToastMutation(useUpdateAttendanceMutation);
   const [releaseRegistration] = useToastMutation(useReleaseRegistrationMutation);
@@ -102,13 +105,14 @@ export function useOrganizerActions({ isFinished, onReplace }) {
       confirmLabel: 'Withdraw',
     };
     return [
-      {
+      !hasPlayed(matches, registration.id) && {
         label: 'Replace a no-show',
         icon: 'swap-horizontal',
         onPress: () => onReplace(registration),
       },
-      {
+      !registration.isWithdrawn && {
         label: 'Withdraw',
+        description: 'They forfeit their remaining matches',
         icon: 'flag-outline',
         destructive: true,
         onPress: () => withdrawEntry(dialog, { registrationId: registration.id }),
@@ -147,7 +151,7 @@ export function useOrganizerActions({ isFinished, onReplace }) {
         !['not_due', 'paid_in_app'].includes(paymentState) &&
         buildPaymentMark(registration),
       isMovable && buildWaitlistMove(registration),
-      ...(isEditable && isDrawn && !registration.isWithdrawn ? listDrawActions(registration) : []),
+      ...(isEditable && isDrawn ? listDrawActions(registration) : []),
       (isEditable || registration.paidCents > 0) && buildRemoval(registration, isEditable),
     ].filter(Boolean);
   };

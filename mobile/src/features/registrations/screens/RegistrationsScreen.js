@@ -32,6 +32,7 @@ export function RegistrationsScreen({ route }) {
   });
   const exportRegistrations = useRegistrationExport(eventId);
   const listActions = useOrganizerActions({
+    eventId,
     isFinished: summary?.isFinished,
     onReplace: () => setSheetName('replace'),
   });

@@ -88,6 +88,12 @@ it('replaces a no-show with a walk-up', async () => {
   await expectBodies(fakeApi, route, [{ guestName: 'Ana Kowal' }]);
 });
 
+it('offers to replace a no-show that was already withdrawn', async () => {
+  await renderList({ isDrawn: true, isWithdrawn: true });
+  await press('Options for Maya Brooks');
+  expect(await screen.findByText('Replace a no-show')).toBeOnTheScreen();
+});
+
 it('keeps a pasted list that the server refuses', async () => {
   await renderList({}, { [ADD_GUESTS]: apiError(422, 'guest_list_too_long', { limit: 256 }) });
   await press('Add walk-ups');

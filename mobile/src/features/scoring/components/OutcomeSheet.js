@@ -1,5 +1,8 @@
+import { useState } from 'react';
 import { BottomSheet, ListGroup, ListRow, useConfirm } from '../../../components';
 import { getOpposingSide, SIDES } from '../../matches/matchState';
+import { ReplaceSheet } from '../../registrations/components/ReplaceSheet';
+import { useReplaceableEntries } from '../hooks/useReplaceableEntries';
 import { getSideName, isMatchDecided } from '../matchScore';
 
 function listOutcomeOptions(match) {
@@ -27,6 +30,15 @@ function listOutcomeOptions(match) {
 
 export function OutcomeSheet({ match, visible, onClose, onSubmit }) {
   const confirm = useConfirm();
+  const replaceableEntries = useReplaceableEntries(match);
+  const [replacedEntry, setReplacedEntry] = useState(null);
+  const [isReplacing, setIsReplacing] = useState(false);
+
+  function startReplacement(entry) {
+    onClose();
+    setReplacedEntry(entry);
+    setIsReplacing(true);
+  }
 
   async function handleSelect({ title, subtitle, result }) {
     onClose();
@@ -36,18 +48,37 @@ export function OutcomeSheet({ match, visible, onClose, onSubmit }) {
   }
 
   return (
-    <BottomSheet visible={visible} onClose={onClose} title="Forfeit or retirement">
-      <ListGroup>
-        {listOutcomeOptions(match).map((option, index) => (
-          <ListRow
-            key={index}
-            icon={option.icon}
-            title={option.title}
-            subtitle={option.subtitle}
-            onPress={() => handleSelect(option)}
-          />
-        ))}
-      </ListGroup>
-    </BottomSheet>
+    <>
+      <BottomSheet visible={visible} onClose={onClose} title="No-show, forfeit or injury">
+        <ListGroup>
+          {replaceableEntries.map((entry) => (
+            <ListRow
+              key={entry.id}
+              icon="swap-horizontal"
+              title={`Replace ${entry.name}`}
+              subtitle="With a waitlisted entry or a walk-up."
+              onPress={() => startReplacement(entry)}
+            />
+          ))}
+          {listOutcomeOptions(match).map((option, index) => (
+            <ListRow
+              key={index}
+              icon={option.icon}
+              title={option.title}
+              subtitle={option.subtitle}
+              onPress={() => handleSelect(option)}
+            />
+          ))}
+        </ListGroup>
+      </BottomSheet>
+      {replacedEntry && (
+        <ReplaceSheet
+          key={replacedEntry.id}
+          registration={replacedEntry}
+          visible={isReplacing}
+          onClose={() => setIsReplacing(false)}
+        />
+      )}
+    </>
   );
 }

@@ -13,6 +13,10 @@ function replaceSet(match, setIndex, score) {
   return sets.filter((_, index) => !isMatchDecided({ ...match, sets: sets.slice(0, index) }));
 }
 
+function swapSides(sets) {
+  return sets.map(({ a, b }) => ({ a: b, b: a }));
+}
+
 /** Edits a final's sets on the device, and sends them as one correction. */
 export function ResultCorrection({ savedMatch }) {
   const isOffline = useIsOffline();
@@ -45,6 +49,16 @@ export function ResultCorrection({ savedMatch }) {
         title={isReady ? formatResult(match) : 'Correct this result'}
         message="The bracket, standings and ratings follow, and players can see the change."
       />
+      {match.sets.length > 0 && (
+        <Button
+          size="small"
+          variant="tinted"
+          icon="swap-vertical"
+          label="Swap the two scores"
+          disabled={isOffline || hasEditedSet}
+          onPress={() => setCorrectedSets(swapSides(match.sets))}
+        />
+      )}
       <SetList
         match={match}
         disabled={isOffline}

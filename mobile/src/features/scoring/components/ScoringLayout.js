@@ -19,7 +19,7 @@ export function ScoringLayout({ match, submission, canEndMatch, footer, children
           {match.status === 'live' && <LiveBadge />}
           <IconButton
             icon="flag-outline"
-            label="Forfeit or retirement"
+            label="No-show, forfeit or injury"
             disabled={!canEndMatch}
             onPress={() => setIsOutcomeSheetVisible(true)}
           />

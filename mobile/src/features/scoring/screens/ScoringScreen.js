@@ -1,6 +1,7 @@
 import { useGetMatchQuery } from '../../../api/generatedApi';
 import { EmptyState, QueryState, Screen } from '../../../components';
 import { useLiveEvent } from '../../matches/hooks/useLiveEvent';
+import { isUnfinished } from '../../matches/matchState';
 import { LiveScoring } from '../components/LiveScoring';
 import { ResultCorrection } from '../components/ResultCorrection';
 
@@ -20,11 +21,11 @@ export function ScoringScreen({ navigation, route }) {
   const detail = query.currentData;
   useLiveEvent(detail?.match.eventId);
 
-  const isFinal = detail?.match.status === 'final';
-  if (isFinal && detail.canCorrect) {
+  const isInPlay = detail && isUnfinished(detail.match);
+  if (!isInPlay && detail?.canCorrect) {
     return <ResultCorrection savedMatch={detail.match} />;
   }
-  if (!isFinal && detail?.canScore) {
+  if (isInPlay && detail.canScore) {
     return <LiveScoring savedMatch={detail.match} surface={detail.surface} />;
   }
   return (

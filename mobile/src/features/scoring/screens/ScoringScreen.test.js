@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { apiError, networkError } from '../../../../tests/fakeApi';
 import { renderScreen } from '../../../../tests/renderScreen';
-import { buildMatch, buildMatchDetail } from '../../matches/testFactories';
+import { buildDraw, buildMatch, buildMatchDetail } from '../../matches/testFactories';
 import { applyTap } from '../matchScore';
 import { retryStalledQueues } from '../tapQueueSlice';
 import { ScoringScreen } from './ScoringScreen';
@@ -14,8 +14,13 @@ const STRAIGHT_SETS = [
   { a: 21, b: 16 },
 ];
 
-async function renderScoring({ match, responses, mode = 'points', offline } = {}) {
-  const detail = buildMatchDetail({ match: buildMatch(match), canScore: true, canCorrect: true });
+async function renderScoring({ match, responses, mode = 'points', offline, isOrganizer } = {}) {
+  const detail = buildMatchDetail({
+    match: buildMatch(match),
+    canScore: true,
+    canCorrect: true,
+    isOrganizer,
+  });
   const result = await renderScreen(ScoringScreen, {
     params: { matchId: 'match-1' },
     responses: { 'GET /api/matches/match-1': detail, ...responses },
@@ -175,7 +180,7 @@ describe('results', () => {
   it('gives a forfeited match to the opponent', async () => {
     const { fakeApi } = await renderScoring({ responses: { [RESULT_ROUTE]: buildMatch() } });
 
-    await pressButton('Forfeit or retirement');
+    await pressButton('No-show, forfeit or injury');
     await pressButton(/Net Gains forfeits/);
     await pressButton('End match');
 
@@ -184,6 +189,32 @@ describe('results', () => {
         { version: 1, outcome: 'forfeit', winnerSide: 'a' },
       ]),
     );
+  });
+
+  it('offers to replace only the side that has not played', async () => {
+    const { eventId, sideA } = buildMatch();
+    const earlierMatch = buildMatch({ id: 'match-0', sideA, sideB: {}, sets: STRAIGHT_SETS });
+    await renderScoring({
+      isOrganizer: true,
+      responses: { [`GET /api/events/${eventId}/draw`]: buildDraw({ matches: [earlierMatch] }) },
+    });
+
+    await pressButton('No-show, forfeit or injury');
+
+    expect(await screen.findByText('Replace Net Gains')).toBeOnTheScreen();
+    expect(screen.queryByText('Replace Block Party')).toBeNull();
+  });
+
+  it('submits the result of a match that completion left unplayed', async () => {
+    const { fakeApi } = await renderScoring({
+      match: { status: 'void', scoring: { ...buildMatch().scoring, setCount: 1 } },
+      responses: { [RESULT_ROUTE]: buildMatch() },
+    });
+    await saveFirstSet('21', '19');
+
+    await pressButton('Save correction');
+
+    expect(getBodies(fakeApi, RESULT_ROUTE)).toMatchObject([{ sets: [{ a: 21, b: 19 }] }]);
   });
 
   it('lists the matches that a correction would reset', async () => {
