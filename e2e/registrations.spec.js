@@ -1,10 +1,7 @@
 import { createEvent } from './support/events.js';
 import { expect, test } from './support/fixtures.js';
 import { payForPurchase } from './support/payments.js';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from './support/screens.js';
 
 /** Creates a tournament with two spots, both taken, and opens it for its first and a third player. */
 async function openFullEvent({ createUser, openApp, clock }, feeCents) {

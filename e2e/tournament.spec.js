@@ -1,14 +1,11 @@
 import { createEvent } from './support/events.js';
 import { expect, test } from './support/fixtures.js';
 import { fillCardForm, payForPurchase } from './support/payments.js';
+import { pressButton, saveSet } from './support/screens.js';
 
 const EMAIL = 'nora.vance@example.com';
 const EVENT_NAME = 'Blue Ridge Showdown';
 const BOONE_CITY_ID = 4456703;
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function signUp(page, mailbox) {
   await page.getByLabel('Email address').fill(EMAIL);
@@ -21,13 +18,6 @@ async function signUp(page, mailbox) {
   await page.getByLabel('Search cities').fill('boone nc');
   await pressButton(page, /^Boone/);
   await pressButton(page, 'Start playing');
-}
-
-async function saveSet(page, setNumber, pointsByName) {
-  for (const [name, points] of Object.entries(pointsByName)) {
-    await page.getByLabel(`Set ${setNumber} points for ${name}`).fill(String(points));
-  }
-  await pressButton(page, `Save set ${setNumber}`);
 }
 
 test('a new player signs in, pays, follows the final live and gains rating', async ({
