@@ -19,14 +19,20 @@ const SAMPLE_IMAGE = { uri: 'file:///photo.jpg', name: 'photo.jpg', type: 'image
 /** Returns a stand-in for each adapter in src/services/native. */
 export function createFakeAdapters(config) {
   return {
-    appleSignIn: createFakeIdentityProvider({ email: 'ada@example.com', displayName: 'Ada Finch' }),
+    appleSignIn: createFakeIdentityProvider('Apple', {
+      email: 'ada@example.com',
+      displayName: 'Ada Finch',
+    }),
     cardProcessor: createFakeCardProcessor(config),
     clipboard: createFakeClipboard(),
     crashReporter: createFakeCrashReporter(),
     datePicker: fakeDatePicker,
     deepLinks: createFakeDeepLinks(),
     geolocation: createFakeGeolocation(),
-    googleSignIn: createFakeIdentityProvider({ email: 'gus@example.com', displayName: 'Gus Lind' }),
+    googleSignIn: createFakeIdentityProvider('Google', {
+      email: 'gus@example.com',
+      displayName: 'Gus Lind',
+    }),
     haptics: createFakeHaptics(),
     imagePicker: { pickImage: async () => SAMPLE_IMAGE },
     keepAwake: createFakeKeepAwake(),

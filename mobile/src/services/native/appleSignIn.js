@@ -1,7 +1,22 @@
-import { appleAuth } from '@invertase/react-native-apple-authentication';
+import { appleAuth, AppleButton } from '@invertase/react-native-apple-authentication';
+import { useTheme } from '../../theme';
+
+function SignInButton({ onPress }) {
+  const { isDark, radii, sizes } = useTheme();
+  return (
+    <AppleButton
+      buttonStyle={isDark ? AppleButton.Style.WHITE : AppleButton.Style.BLACK}
+      buttonType={AppleButton.Type.CONTINUE}
+      cornerRadius={radii.button}
+      style={{ height: sizes.button }}
+      onPress={onPress}
+    />
+  );
+}
 
 export const appleSignIn = {
   isAvailable: appleAuth.isSupported,
+  SignInButton,
 
   /** Resolves with the credential for the server, or with null if the user cancels. */
   async signIn() {

@@ -47,7 +47,7 @@ export function ProfileFields({ form }) {
         label="Username"
         prefix="@"
         hint="Teammates invite you with this."
-        autoComplete="username-new"
+        autoComplete="username"
         autoCapitalize="none"
         autoCorrect={false}
       />

@@ -1,7 +1,7 @@
 import { useDispatch } from 'react-redux';
 import { useSignInWithProviderMutation } from '../../../api/generatedApi';
 import { useToastMutation } from '../../../api/useToastMutation';
-import { Button, Divider, useToast } from '../../../components';
+import { Divider, useToast } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
 import { signedIn } from '../../../store/sessionSlice';
 
@@ -13,8 +13,8 @@ export function ProviderButtons() {
   const [signInWithProvider] = useToastMutation(useSignInWithProviderMutation);
 
   const availableProviders = [
-    { provider: 'apple', name: 'Apple', variant: 'inverse', adapter: appleSignIn },
-    { provider: 'google', name: 'Google', variant: 'outline', adapter: googleSignIn },
+    { provider: 'apple', name: 'Apple', adapter: appleSignIn },
+    { provider: 'google', name: 'Google', adapter: googleSignIn },
   ].filter(({ adapter }) => adapter.isAvailable);
 
   async function handleSignIn({ provider, name, adapter }) {
@@ -33,13 +33,10 @@ export function ProviderButtons() {
   return (
     <>
       {availableProviders.length > 0 && <Divider label="or" />}
-      {availableProviders.map((option) => (
-        <Button
-          key={option.provider}
-          label={`Continue with ${option.name}`}
-          icon={option.provider}
-          variant={option.variant}
-          onPress={() => handleSignIn(option)}
+      {availableProviders.map(({ provider, name, adapter }) => (
+        <adapter.SignInButton
+          key={provider}
+          onPress={() => handleSignIn({ provider, name, adapter })}
         />
       ))}
     </>

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createFakeIdentityProvider } from '../../../../dev/fakes/identityProvider';
 import { buildUser } from '../../../../tests/factories';
 import { apiError } from '../../../../tests/fakeApi';
 import { renderScreen } from '../../../../tests/renderScreen';
@@ -43,7 +44,7 @@ describe('with a provider', () => {
     const view = await renderScreen(SignInScreen, {
       user: null,
       responses: { [SIGN_IN]: { token: 'session', user: buildUser() } },
-      services: { googleSignIn: { isAvailable: true, signIn } },
+      services: { googleSignIn: { ...createFakeIdentityProvider('Google', {}), signIn } },
     });
     await act(async () => fireEvent.press(screen.getByRole('button', { name: /Google/ })));
     return view;
