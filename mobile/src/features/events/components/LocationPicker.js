@@ -27,7 +27,7 @@ export function LocationPicker({ origin, radiusMiles, onChangeRadius }) {
   const [openSheet, setOpenSheet] = useState(null);
   const { city, homeCity, locationStatus } = origin;
   const isHomeCity = city?.id === homeCity.id;
-  const label = `${city?.name ?? 'Near you'} · ${radiusMiles} mi`;
+  const label = `${city?.name ?? 'Nearby'} · ${radiusMiles} mi`;
   const closeSheet = () => setOpenSheet(null);
 
   return (
