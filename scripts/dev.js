@@ -51,6 +51,7 @@ const metro = {
   address: `http://127.0.0.1:${METRO_PORT} (for a debug build on a phone)`,
   command: `npx react-native start --no-interactive --port ${METRO_PORT}`,
   cwd: MOBILE_DIRECTORY,
+  env: { EXPO_PUBLIC_DEV_API_PORT: String(API_PORT) },
 };
 const servers = options['no-phone'] ? [api, preview] : [api, preview, metro];
 

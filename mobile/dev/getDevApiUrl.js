@@ -1,5 +1,5 @@
-const DEV_API_PORT = 8000;
+const DEFAULT_API_PORT = 8000;
 
-export function getDevApiUrl(hostname) {
-  return `http://${hostname}:${DEV_API_PORT}`;
+export function getDevApiUrl(hostname, port = DEFAULT_API_PORT) {
+  return `http://${hostname}:${port}`;
 }

@@ -15,7 +15,8 @@ function getMetroHostname() {
   return /^https?:\/\/([^/:]+)/.exec(scriptURL)?.[1] ?? 'localhost';
 }
 
-const config = { ...readBuildSettings(), apiUrl: getDevApiUrl(getMetroHostname()) };
+const apiUrl = getDevApiUrl(getMetroHostname(), process.env.EXPO_PUBLIC_DEV_API_PORT);
+const config = { ...readBuildSettings(), apiUrl };
 const fakes = createFakeAdapters(config);
 
 // The device's own adapters, except those whose server side is a stand-in too.

@@ -31,8 +31,8 @@ export function createFakeSocket({ isConnected = true } = {}) {
       );
       return socket;
     },
-    emit(eventName, payload) {
-      emitted.push({ eventName, payload });
+    emit(eventName, payload, onAcknowledged) {
+      emitted.push({ eventName, payload, onAcknowledged });
       return socket;
     },
     async emitWithAck(eventName, payload) {
@@ -49,6 +49,9 @@ export function createFakeSocket({ isConnected = true } = {}) {
     receive: (eventName, payload) => act(async () => notifyListeners(eventName, payload)),
     getEmitted: (eventName) =>
       emitted.filter((item) => item.eventName === eventName).map((item) => item.payload),
+    /** Calls the acknowledgement callback of the latest `emit` of `eventName`. */
+    acknowledgeLatest: (eventName) =>
+      act(async () => emitted.findLast((item) => item.eventName === eventName).onAcknowledged({})),
     setAcknowledgement(eventName, acknowledge) {
       acknowledgers[eventName] = acknowledge;
     },

@@ -20,7 +20,7 @@ export { Notice } from './display/Notice';
 export { ProgressBar } from './display/ProgressBar';
 export { QrCode } from './display/QrCode';
 export { StatStrip } from './display/StatStrip';
-export { Text } from './display/Text';
+export { MAX_FONT_SCALE, Text } from './display/Text';
 export { ChipGroup } from './forms/ChipGroup';
 export { DateField, TimeField } from './forms/DateTimeFields';
 export {

@@ -1,5 +1,10 @@
 import { useCallback, useEffect, useRef, useSyncExternalStore } from 'react';
+import { useDispatch } from 'react-redux';
+import { baseApi } from '../api/baseApi';
 import { useServices } from './ServicesContext';
+
+// The cache tags that the events of each kind of room keep current.
+const TAGS_BY_ROOM_KIND = { event: ['events', 'matches', 'registrations'], court: ['bookings'] };
 
 // Socket -> (room key -> number of mounted hooks that use the room).
 const roomUseCountsBySocket = new WeakMap();
@@ -45,8 +50,12 @@ export function useIsSocketConnected() {
   return useSyncExternalStore(subscribe, () => socket.connected);
 }
 
-/** Stays in the room of one event or court while mounted. A new connection joins it again. */
+/**
+ * Stays in the room of one event or court while mounted. A new connection joins it again.
+ * The server sends no update that predates the join, so its acknowledgement refetches the room's tags.
+ */
 export function useSocketRoom(kind, id) {
+  const dispatch = useDispatch();
   const socket = useSocket();
 
   useEffect(() => {
@@ -54,10 +63,11 @@ export function useSocketRoom(kind, id) {
       return undefined;
     }
     const roomKey = `${kind}:${id}`;
-    const joinRoom = () => socket.emit('room:join', { kind, id });
-    changeRoomUseCount(socket, roomKey, 1);
+    const refetchRoomQueries = () => dispatch(baseApi.util.invalidateTags(TAGS_BY_ROOM_KIND[kind]));
+    const joinRoom = () => socket.emit('room:join', { kind, id }, refetchRoomQueries);
+    const isFirstUse = changeRoomUseCount(socket, roomKey, 1) === 1;
     socket.on('connect', joinRoom);
-    if (socket.connected) {
+    if (isFirstUse && socket.connected) {
       joinRoom();
     }
     return () => {
@@ -66,5 +76,5 @@ export function useSocketRoom(kind, id) {
         socket.emit('room:leave', { kind, id });
       }
     };
-  }, [socket, kind, id]);
+  }, [dispatch, socket, kind, id]);
 }

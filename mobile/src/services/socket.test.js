@@ -34,6 +34,11 @@ it('joins its room again after a reconnect', async () => {
   expect(socket.getEmitted('room:join')).toEqual([ROOM, ROOM]);
 });
 
+it('joins a shared room once', async () => {
+  const { socket } = await renderWithProviders(<RoomMember />, { listeners: [RoomMember] });
+  expect(socket.getEmitted('room:join')).toEqual([ROOM]);
+});
+
 it('leaves a shared room once, when its last member unmounts', async () => {
   const { socket, unmount } = await renderWithProviders(<RoomMember />, {
     listeners: [RoomMember],

@@ -12,7 +12,7 @@ export const locateDevice = createAsyncThunk(
     if (permission !== 'granted') {
       return { status: permission, coordinates: null };
     }
-    const { lat, lng } = await geolocation.getPosition();
+    const { lat, lng } = await geolocation.getPosition({ shouldPrompt });
     return {
       status: 'granted',
       coordinates: { lat: roundCoordinate(lat), lng: roundCoordinate(lng) },

@@ -2,6 +2,9 @@ import { computeDistanceMiles } from '../../utils/distance';
 import { matchesSearch } from '../../utils/text';
 import { getOpenStatus } from './courtText';
 
+// On Hermes, `localeCompare` builds a native collator for every comparison.
+const nameCollator = new Intl.Collator();
+
 export const DEFAULT_FILTERS = {
   surfaces: [],
   amenities: [],
@@ -43,6 +46,8 @@ export function findCourts(courts, { filters, searchText, origin, freeCourtIds =
     .filter((court) => matchesCourtSearch(court, searchText))
     .filter((court) => matchesFilters(court, filters, { freeCourtIds, now }))
     .sort((first, second) =>
-      origin ? first.distanceMiles - second.distanceMiles : first.name.localeCompare(second.name),
+      origin
+        ? first.distanceMiles - second.distanceMiles
+        : nameCollator.compare(first.name, second.name),
     );
 }

@@ -17,6 +17,7 @@ function InlinePicker({ mode, value, minimumDate, maximumDate, isDark, label, on
         minimumDate={minimumDate}
         maximumDate={maximumDate}
         onValueChange={(event, date) => setSelectedDate(date)}
+        style={{ alignSelf: 'center' }}
       />
       <Button label="Done" variant="secondary" onPress={() => onConfirm(selectedDate)} />
     </Stack>

@@ -4,7 +4,13 @@ import Geolocation from 'react-native-geolocation-service';
 
 // Neither platform API tells "never asked" from "denied" without showing the prompt.
 const HAS_PROMPTED_KEY = 'hasPromptedForLocation';
-const POSITION_OPTIONS = { enableHighAccuracy: false, timeout: 10000, maximumAge: 300000 };
+const POSITION_OPTIONS = {
+  enableHighAccuracy: false,
+  timeout: 10000,
+  maximumAge: 300000,
+  // Use GPS when the user has turned off network location.
+  forceRequestLocation: true,
+};
 
 const toPermission = (isGranted) => (isGranted ? 'granted' : 'denied');
 
@@ -30,12 +36,16 @@ async function getPermission() {
   );
 }
 
-function getPosition() {
+/**
+ * With `shouldPrompt`, Android offers to turn location on. Closing that dialog makes the app active
+ * again, so a request made on activation must not show it.
+ */
+function getPosition({ shouldPrompt = false } = {}) {
   return new Promise((resolve, reject) => {
     Geolocation.getCurrentPosition(
       ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }),
       ({ code, message }) => reject(new Error(`geolocation failed with code=${code}: ${message}`)),
-      POSITION_OPTIONS,
+      { ...POSITION_OPTIONS, showLocationDialog: shouldPrompt },
     );
   });
 }

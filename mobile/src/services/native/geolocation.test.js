@@ -50,3 +50,10 @@ it('rejects when the position times out', async () => {
   );
   await expect(geolocation.getPosition()).rejects.toThrow('code=3');
 });
+
+it.each([true, false])('sets showLocationDialog to shouldPrompt=%s', async (shouldPrompt) => {
+  Geolocation.getCurrentPosition.mockImplementation((onSuccess) => onSuccess({ coords: {} }));
+  await geolocation.getPosition({ shouldPrompt });
+  const [, , options] = Geolocation.getCurrentPosition.mock.lastCall;
+  expect(options.showLocationDialog).toBe(shouldPrompt);
+});

@@ -74,10 +74,10 @@ it('drops a selection that another user books', async () => {
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
 });
 
-it('shows a change made while the socket was not connected', async () => {
+it('shows a change made before the room was joined', async () => {
   const { fakeApi, socket } = await renderPicker();
   fakeApi.setResponse(SLOTS_ROUTE, [buildSlot(19, 'taken')]);
-  await socket.receive('connect');
+  await socket.acknowledgeLatest('room:join');
   expect(await screen.findByRole('checkbox', { name: '2:00 PM, Booked' })).toBeOnTheScreen();
 });
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { TextInput } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { IconButton, Row, Text, useUnsavedChangesGuard } from '../../../components';
+import { IconButton, MAX_FONT_SCALE, Row, Text, useUnsavedChangesGuard } from '../../../components';
 import { makeStyles, useTheme } from '../../../theme';
 import { pluralize } from '../../../utils/text';
 import { messageQueued } from '../messageQueueSlice';
@@ -10,7 +10,7 @@ const MAX_MESSAGE_LENGTH = 2000;
 
 export function MessageComposer({ threadId }) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const dispatch = useDispatch();
   const [text, setText] = useState('');
   const body = text.trim();
@@ -37,6 +37,8 @@ export function MessageComposer({ threadId }) {
           aria-label="Message"
           placeholder="Message"
           placeholderTextColor={colors.textTertiary}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           value={text}
           onChangeText={setText}
           style={styles.input}

@@ -57,6 +57,8 @@ export function MessageList({ threadId }) {
   return (
     <FlatList
       inverted
+      // On Android, text in a list that clips its subviews cannot be selected.
+      removeClippedSubviews={false}
       data={rows}
       renderItem={renderRow}
       onEndReached={loadOlderMessages}

@@ -50,11 +50,11 @@ describe('useLiveEvent', () => {
     expect(getCachedDraw().matches[0].status).toBe('scheduled');
   });
 
-  it('refetches a draw that loaded before the socket connected', async () => {
+  it('refetches a draw that loaded before the room was joined', async () => {
     const { socket, fakeApi, getCachedDraw } = await subscribeToDraw();
     fakeApi.setResponse(DRAW_ROUTE, buildDraw({ version: 6, matches }));
 
-    await socket.receive('connect');
+    await socket.acknowledgeLatest('room:join');
 
     await waitFor(() => expect(getCachedDraw().version).toBe(6));
   });

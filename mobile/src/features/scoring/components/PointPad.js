@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button, Row, Stack } from '../../../components';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Button, MAX_FONT_SCALE, Row, Stack } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
 import {
   canApplyTap,
@@ -15,8 +15,11 @@ import { PointKey } from './PointKey';
 import { RallyDots } from './RallyDots';
 import { SetStrip } from './SetStrip';
 
+const MIN_KEY_HEIGHT = 250;
+
 export function PointPad({ match, surface, disabled, onTap }) {
   const { haptics } = useServices();
+  const minHeight = MIN_KEY_HEIGHT * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const [sides, setSides] = useState(['a', 'b']);
   const [switchedAtRallies, setSwitchedAtRallies] = useState(null);
   const { score } = getCurrentSet(match);
@@ -43,7 +46,7 @@ export function PointPad({ match, surface, disabled, onTap }) {
         label={isSwitchDue ? 'Time to switch sides' : 'Switch sides'}
         onPress={switchSides}
       />
-      <Row gap="md" align="stretch" style={styles.keys}>
+      <Row gap="md" align="stretch" style={[styles.keys, { minHeight }]}>
         {sides.map((side) => (
           <PointKey
             key={side}
@@ -64,5 +67,5 @@ export function PointPad({ match, surface, disabled, onTap }) {
 
 const styles = StyleSheet.create({
   pad: { flexGrow: 1 },
-  keys: { flexGrow: 1, minHeight: 250 },
+  keys: { flexGrow: 1 },
 });

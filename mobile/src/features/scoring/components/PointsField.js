@@ -1,11 +1,11 @@
 import { useController } from 'react-hook-form';
 import { TextInput } from 'react-native';
-import { Avatar, Row, Text } from '../../../components';
+import { Avatar, MAX_FONT_SCALE, Row, Text } from '../../../components';
 import { makeStyles, useTheme } from '../../../theme';
 
 export function PointsField({ control, side, sideName, setIndex, disabled }) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const { field } = useController({ control, name: side });
 
   return (
@@ -24,6 +24,8 @@ export function PointsField({ control, side, sideName, setIndex, disabled }) {
         selectTextOnFocus
         placeholder="–"
         placeholderTextColor={colors.textTertiary}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.input}
       />
     </Row>
