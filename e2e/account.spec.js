@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from './support/fixtures.js';
-
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
+import { pressButton } from './support/screens.js';
 
 test('a new user signs in by email link, sets up a profile and reaches the link they came for', async ({
   openApp,
@@ -21,7 +20,7 @@ test('a new user signs in by email link, sets up a profile and reaches the link 
   await page.getByLabel('Username').fill(username);
   await pressButton(page, /Home city/);
   await page.getByLabel('Search cities').fill('durham nc');
-  await pressButton(page, 'Durham, NC');
+  await pressButton(page, /^Durham, NC/);
   await pressButton(page, 'Start playing');
 
   await expect(page.getByText(`@${username} · Durham, NC`)).toBeVisible();

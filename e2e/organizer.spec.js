@@ -1,16 +1,9 @@
 import { createEvent } from './support/events.js';
 import { expect, test } from './support/fixtures.js';
+import { findText, pressButton } from './support/screens.js';
 
 const ORGANIZER = { displayName: 'Omar Diaz', roles: ['organizer'] };
 const ONE_SET = { setCount: 1 };
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function findText(page, text) {
-  return page.getByText(text).filter({ visible: true });
-}
 
 function addTeams(organizer, event, teamCount) {
   const names = Array.from({ length: teamCount }, (_, index) => `Team ${index + 1}`).join('\n');

@@ -10,6 +10,14 @@ export function listQueuedMatches(matches) {
   return matches.filter((match) => match.status === 'scheduled').sort(compareByStartTime);
 }
 
+/** Returns the final matches, latest first. */
+export function listResults(matches) {
+  return matches
+    .filter((match) => match.status === 'final')
+    .sort(compareByStartTime)
+    .reverse();
+}
+
 function listCourtNumbers({ courtCount }) {
   return Array.from({ length: courtCount }, (_, index) => index + 1);
 }

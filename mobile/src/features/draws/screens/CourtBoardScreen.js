@@ -1,5 +1,5 @@
 import { useGetEventQuery } from '../../../api/generatedApi';
-import { QueryState, Screen } from '../../../components';
+import { IconButton, QueryState, Screen } from '../../../components';
 import { useLiveDraw } from '../../matches/hooks/useLiveDraw';
 import { CourtBoard } from '../components/CourtBoard';
 
@@ -10,7 +10,19 @@ export function CourtBoardScreen({ navigation, route }) {
   const event = eventQuery.currentData;
 
   return (
-    <Screen title="Court board" subtitle={event?.name} scroll={false} padded={false}>
+    <Screen
+      title="Court board"
+      subtitle={event?.name}
+      actions={
+        <IconButton
+          icon="account-group-outline"
+          label="Registrations"
+          onPress={() => navigation.navigate('Registrations', { eventId })}
+        />
+      }
+      scroll={false}
+      padded={false}
+    >
       <QueryState
         padded
         query={event ? drawQuery : eventQuery}
