@@ -4,6 +4,7 @@ from fastapi import FastAPI
 
 from cutshot.app import create_app
 from cutshot.core.clock import SystemClock
+from cutshot.core.garbage_collection import configure_garbage_collector
 from cutshot.core.log_config import configure_logging
 from cutshot.core.realtime import create_socket_server
 from cutshot.core.settings import Settings
@@ -26,4 +27,6 @@ def create_production_app() -> FastAPI:
         push_service=SocketPushService(socket_server),
         socket_server=socket_server,
     )
-    return create_app(settings, integrations)
+    app = create_app(settings, integrations)
+    configure_garbage_collector()
+    return app

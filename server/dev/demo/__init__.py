@@ -1,10 +1,9 @@
 """Demo data, made through the services and dated relative to today. Its people and events are fictional."""
 
-import gc
-
 from sqlalchemy import select, update
 
 from cutshot.context import Runtime
+from cutshot.core.garbage_collection import configure_garbage_collector
 from cutshot.core.settings import Settings
 from cutshot.notifications.models import Notification
 from cutshot.users.models import User
@@ -19,8 +18,6 @@ from dev.demo.registrations import create_demo_registrations
 from dev.demo.state import DemoState
 from dev.demo.users import create_demo_users
 from dev.environment import create_dev_integrations
-
-GARBAGE_COLLECTION_THRESHOLD = 50_000
 
 DEMO_STEPS = [
     create_demo_users,
@@ -37,9 +34,7 @@ DEMO_STEPS = [
 
 async def load_demo_data(settings: Settings) -> None:
     """Load the demo data unless the database already has a user."""
-    # The steps allocate many short-lived objects, so collect less often and skip the imported modules.
-    gc.freeze()
-    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
+    configure_garbage_collector()
     integrations = create_dev_integrations(settings)
     runtime = Runtime(settings, integrations)
     state = DemoState(runtime, integrations.clock, integrations.clock.get_time())
