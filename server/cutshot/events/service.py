@@ -10,12 +10,8 @@ from cutshot.core.realtime import get_room_name
 from cutshot.events.models import ACTIVE_STATUSES, Announcement, Event, EventFollow, EventStatus
 from cutshot.users.models import User
 
-LOCK_EVENT = (
-    select(Event)
-    .where(Event.id == bindparam("event_id"))
-    .with_for_update(key_share=True)
-    .execution_options(populate_existing=True)
-)
+SELECT_EVENT = select(Event).where(Event.id == bindparam("event_id"))
+LOCK_EVENT = SELECT_EVENT.with_for_update(key_share=True).execution_options(populate_existing=True)
 
 
 class NotOrganizerError(ForbiddenError):
@@ -23,7 +19,7 @@ class NotOrganizerError(ForbiddenError):
 
 
 async def get_event_or_raise(context: Context, event_id: UUID, viewer: User) -> Event:
-    event = await context.session.get(Event, event_id)
+    event = await context.session.scalar(SELECT_EVENT, {"event_id": event_id})
     if event is None or (event.status == EventStatus.DRAFT and event.organizer_id != viewer.id):
         raise NotFoundError(f"event_id={event_id} does not exist")
     return event

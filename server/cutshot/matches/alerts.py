@@ -9,7 +9,7 @@ from cutshot.core.formatting import format_time
 from cutshot.events.models import Event
 from cutshot.events.service import list_follower_ids
 from cutshot.matches.entries import get_player_ids, get_side_name
-from cutshot.matches.estimates import PLAYING_DAY_LENGTH, get_pending_matches
+from cutshot.matches.estimates import PLAYING_DAY_LENGTH, get_pending_matches, truncate_to_minute
 from cutshot.matches.models import Match, MatchStatus
 from cutshot.matches.state import DrawState
 from cutshot.notifications.models import NotificationCategory
@@ -85,7 +85,7 @@ def compute_refresh_deadline(state: DrawState) -> datetime | None:
     ]
     is_playing_day = any(time > state.now - PLAYING_DAY_LENGTH for time in activity_times)
     if is_playing_day and any(match.earliest_start_at <= horizon for match in pending_matches):
-        return state.now + REFRESH_INTERVAL
+        return truncate_to_minute(state.now) + REFRESH_INTERVAL
     later_starts = [match.earliest_start_at for match in pending_matches if match.earliest_start_at > horizon]
     return min(later_starts) - NOTIFICATION_LEAD_TIME if later_starts else None
 

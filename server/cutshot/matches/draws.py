@@ -3,9 +3,8 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import update
-
 from cutshot.context import Context
+from cutshot.core.bulk import update_rows
 from cutshot.events.models import Event, EventType
 from cutshot.events.service import get_event_or_raise, lock_organized_event, require_organizer
 from cutshot.matches.alerts import announce_draw_update
@@ -124,8 +123,7 @@ async def save_seeds(context: Context, state: DrawState) -> None:
         for entry in state.entries.values()
         if entry.seed != seeds.get(entry.id)
     ]
-    if rows:
-        await context.session.execute(update(Registration), rows)
+    await update_rows(context.session, Registration, rows)
 
 
 async def publish_draw(

@@ -1,21 +1,22 @@
 """The one path by which a change to a draw is carried through, saved and published."""
 
-from collections.abc import AsyncIterator, Sequence
+from collections.abc import AsyncIterator, Iterable, Sequence
 from contextlib import asynccontextmanager
 from datetime import timedelta
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import delete, insert, update
+from sqlalchemy import delete, insert
 
 from cutshot.context import Context
+from cutshot.core.bulk import update_rows
 from cutshot.core.realtime import get_room_name
 from cutshot.events.models import Event, EventStatus, EventType
 from cutshot.events.service import mark_event_changed
 from cutshot.matches.alerts import compute_refresh_deadline, get_entry_player_ids, notify_next_entries
 from cutshot.matches.entries import get_player_ids, has_guest
 from cutshot.matches.estimates import update_estimates
-from cutshot.matches.models import RATED_OUTCOMES, Match, MatchChange, MatchStatus
+from cutshot.matches.models import RATED_OUTCOMES, Match, MatchChange, MatchSide, MatchStatus
 from cutshot.matches.pool_standings import compute_final_ranks, get_playoff_status
 from cutshot.matches.progression import advance_draw
 from cutshot.matches.responses import build_match_response, build_pool_responses
@@ -32,7 +33,8 @@ UP_NEXT_TAG = "upNext"
 class _Snapshot(NamedTuple):
     version: int
     status: MatchStatus
-    entry_ids: list[UUID]
+    sides: tuple[MatchSide, MatchSide]
+    referee_id: UUID | None
     other_shown_values: tuple[object, ...]
 
 
@@ -40,15 +42,23 @@ _Snapshots = dict[UUID, _Snapshot]
 
 
 def _take_snapshot(match: Match) -> _Snapshot:
-    other_shown_values = (
-        match.side_a,
-        match.side_b,
-        match.court_number,
-        match.scheduled_at,
-        match.referee_placeholder,
-        match.scoring,
+    return _Snapshot(
+        match.version,
+        match.status,
+        (match.side_a, match.side_b),
+        match.referee_registration_id,
+        (match.court_number, match.scheduled_at, match.referee_placeholder, match.scoring),
     )
-    return _Snapshot(match.version, match.status, match.involved_entry_ids, other_shown_values)
+
+
+def _get_involved_user_ids(state: DrawState, snapshots: Iterable[_Snapshot]) -> set[UUID]:
+    """Return the registered players, the substitutes and the referees."""
+    entry_ids: set[UUID | None] = set()
+    user_ids: set[UUID] = set()
+    for snapshot in snapshots:
+        entry_ids.update((snapshot.referee_id, *(side.registration_id for side in snapshot.sides)))
+        user_ids.update(*(side.player_ids or () for side in snapshot.sides))
+    return user_ids | get_entry_player_ids(state, filter(None, entry_ids))
 
 
 def emit_match_update(context: Context, match_update: MatchUpdate) -> None:
@@ -66,8 +76,7 @@ def void_unfinished_matches(state: DrawState) -> None:
 
 async def save_final_ranks(context: Context, state: DrawState) -> None:
     rows = [{"id": entry_id, "final_rank": rank} for entry_id, rank in compute_final_ranks(state).items()]
-    if rows:
-        await context.session.execute(update(Registration), rows)
+    await update_rows(context.session, Registration, rows)
 
 
 def _build_rating_result(state: DrawState, match: Match) -> ratings.MatchResult:
@@ -135,13 +144,14 @@ def _publish_changes(
 
 @asynccontextmanager
 async def edit_draw(
-    context: Context, event: Event, *, needs_refetch: bool = False
+    context: Context, event: Event, state: DrawState | None = None, *, needs_refetch: bool = False
 ) -> AsyncIterator[DrawState]:
     """Yield the draw of a locked event; on exit advance, reschedule, save, rate and publish what changed.
 
+    Pass `state` if it is already loaded and unchanged.
     Set `needs_refetch` when the change touches more than `match:update` carries.
     """
-    state = await load_draw_state(context, event)
+    state = state or await load_draw_state(context, event)
     snapshots = {match.id: _take_snapshot(match) for match in state.matches}
     yield state
 
@@ -163,11 +173,9 @@ async def edit_draw(
     await _save_matches(context, state, snapshots)
     await _rate_matches(context, event, state, rescored_matches, snapshots)
 
-    affected_ids = {entry_id for match in changed_matches for entry_id in match.involved_entry_ids}
-    affected_ids.update(
-        *(snapshots[match.id].entry_ids for match in changed_matches if match.id in snapshots)
-    )
-    context.invalidate_tags(get_entry_player_ids(state, affected_ids), UP_NEXT_TAG)
+    old_snapshots = [snapshots[match.id] for match in changed_matches if match.id in snapshots]
+    user_ids = _get_involved_user_ids(state, [*old_snapshots, *map(_take_snapshot, changed_matches)])
+    context.invalidate_tags(user_ids, UP_NEXT_TAG)
 
 
 async def refresh_draw(context: Context, event: Event, *, needs_refetch: bool = False) -> None:

@@ -6,16 +6,16 @@ from cutshot.context import Context
 from cutshot.events.models import EventStatus
 from cutshot.matches.editing import edit_draw
 from cutshot.matches.errors import PlayoffSeedingChangedError, ResetConfirmationRequiredError
-from cutshot.matches.live_scoring import lock_match_for_scorer, require_playable, translate_score_errors
+from cutshot.matches.live_scoring import require_playable, translate_score_errors
 from cutshot.matches.models import Match, MatchStatus, Stage
-from cutshot.matches.permissions import can_correct, require_version
+from cutshot.matches.permissions import can_correct, require_scorer, require_version
 from cutshot.matches.pool_standings import compute_playoff_seeds
 from cutshot.matches.progression import advance_draw
 from cutshot.matches.requests import SubmitResultRequest
 from cutshot.matches.responses import build_match_response
 from cutshot.matches.results import MatchResult, apply_result, get_result
 from cutshot.matches.schemas import MatchResponse
-from cutshot.matches.state import DrawState
+from cutshot.matches.state import DrawState, lock_match_with_draw
 from cutshot.rules.scoring import Outcome, complete_retired_sets, compute_winner
 from cutshot.users.models import User
 
@@ -66,7 +66,9 @@ def _apply_correction(
 async def submit_result(
     context: Context, user: User, match_id: UUID, request: SubmitResultRequest
 ) -> MatchResponse:
-    event, match, entries = await lock_match_for_scorer(context, user, match_id)
+    event, match, state = await lock_match_with_draw(context, match_id)
+    entries = state.entries
+    require_scorer(event, match, entries, user.id)
     if match.status is not MatchStatus.FINAL:
         require_version(match, entries, request.version)
     result = _build_result(match, request)
@@ -77,9 +79,9 @@ async def submit_result(
     if not is_correction:
         require_playable(event, match)
 
-    async with edit_draw(context, event, needs_refetch=event.status is EventStatus.COMPLETED) as state:
+    async with edit_draw(context, event, state, needs_refetch=event.status is EventStatus.COMPLETED):
         if is_correction:
             _apply_correction(state, match, result, user.id, request)
         else:
             apply_result(state, match, result, user.id)
-    return build_match_response(match, state.entries)
+    return build_match_response(match, entries)

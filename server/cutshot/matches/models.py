@@ -4,7 +4,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import BigInteger, DateTime, ForeignKey, Identity, Uuid
+from sqlalchemy import BigInteger, DateTime, ForeignKey, Identity, Index, Uuid, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, composite, mapped_column
 
@@ -97,6 +97,18 @@ def map_side_columns(side: Side) -> Mapped[MatchSide]:
 
 class Match(Base):
     __tablename__ = "matches"
+    __table_args__ = (
+        # Finds the unplayed matches of a substitute, who is in no lineup of the event.
+        Index(
+            "ix_matches_named_players",
+            "player_ids_a",
+            "player_ids_b",
+            postgresql_using="gin",
+            postgresql_where=text(
+                "finalized_at IS NULL AND (player_ids_a IS NOT NULL OR player_ids_b IS NOT NULL)"
+            ),
+        ),
+    )
 
     id: Mapped[UuidPrimaryKey]
     event_id: Mapped[UUID] = mapped_column(ForeignKey("events.id"), index=True)

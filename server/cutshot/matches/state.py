@@ -141,12 +141,26 @@ async def get_match_or_raise(context: Context, match_id: UUID) -> Match:
     return match
 
 
-async def lock_match(context: Context, match_id: UUID) -> tuple[Event, Match]:
-    """Lock the match's event, then read the match, so that it reflects every earlier write."""
+async def _lock_match_event(context: Context, match_id: UUID) -> Event:
     event = await context.session.scalar(_LOCK_MATCH_EVENT, {"match_id": match_id})
     if event is None:
         raise NotFoundError(f"match_id={match_id} does not exist")
-    return event, await get_match_or_raise(context, match_id)
+    return event
+
+
+async def lock_match(context: Context, match_id: UUID) -> tuple[Event, Match]:
+    """Lock the match's event, then read the match, so that it reflects every earlier write."""
+    return await _lock_match_event(context, match_id), await get_match_or_raise(context, match_id)
+
+
+async def lock_match_with_draw(context: Context, match_id: UUID) -> tuple[Event, Match, DrawState]:
+    """Like `lock_match`, for a write that always needs the whole draw."""
+    event = await _lock_match_event(context, match_id)
+    state = await load_draw_state(context, event)
+    match = next((match for match in state.matches if match.id == match_id), None)
+    if match is None:
+        raise NotFoundError(f"match_id={match_id} was deleted")
+    return event, match, state
 
 
 def require_active_event(event: Event) -> None:

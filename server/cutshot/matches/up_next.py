@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import func, or_, select
+from sqlalchemy import bindparam, func, or_, select, union_all
 
 from cutshot.context import Context
 from cutshot.events.models import Event
@@ -17,30 +17,46 @@ from cutshot.users.models import User
 
 LOOKAHEAD = timedelta(hours=24)
 
+_COLUMNS = Match.__table__.c
+_IS_PENDING = Match.status.in_(UNFINISHED_STATUSES) & (Match.scheduled_at > bindparam("earliest_at"))
+_PLAYS_AS_REGISTERED = or_(
+    *(
+        (_COLUMNS[f"registration_{side}_id"] == LineupMember.registration_id)
+        & _COLUMNS[f"player_ids_{side}"].is_(None)
+        for side in Side
+    )
+)
+_SELECT_REGISTERED_MATCH_IDS = (
+    select(Match.id)
+    .join(Event, Event.id == Match.event_id)
+    .join(LineupMember, LineupMember.event_id == Event.id)
+    .where(
+        LineupMember.user_id == bindparam("user_id"),
+        Event.completed_at.is_(None),
+        _PLAYS_AS_REGISTERED | (Match.referee_registration_id == LineupMember.registration_id),
+    )
+)
+_SELECT_NAMED_MATCH_IDS = select(Match.id).where(
+    Match.finalized_at.is_(None),
+    or_(*(_COLUMNS[f"player_ids_{side}"].contains(bindparam("user_ids")) for side in Side)),
+)
+_SELECT_NEXT_MATCH = (
+    select(Match, Event.name, Event.time_zone)
+    .join(Event, Event.id == Match.event_id)
+    .where(
+        Match.id.in_(union_all(_SELECT_REGISTERED_MATCH_IDS, _SELECT_NAMED_MATCH_IDS)),
+        _IS_PENDING,
+        Match.scheduled_at < bindparam("latest_at"),
+    )
+    .order_by(Match.status != MatchStatus.LIVE, Match.scheduled_at)
+    .limit(1)
+)
+
 
 async def find_up_next(context: Context, user: User) -> UpNextItem | None:
-    columns = Match.__table__.c
-    is_pending = Match.status.in_(UNFINISHED_STATUSES) & (
-        Match.scheduled_at > context.now - PLAYING_DAY_LENGTH
-    )
-    plays_on_side = [
-        (columns[f"registration_{side}_id"] == LineupMember.registration_id)
-        & or_(columns[f"player_ids_{side}"].is_(None), columns[f"player_ids_{side}"].contains([user.id]))
-        for side in Side
-    ]
+    period = {"earliest_at": context.now - PLAYING_DAY_LENGTH, "latest_at": context.now + LOOKAHEAD}
     rows = await context.session.execute(
-        select(Match, Event.name, Event.time_zone)
-        .join(Event, Event.id == Match.event_id)
-        .join(LineupMember, LineupMember.event_id == Event.id)
-        .where(
-            LineupMember.user_id == user.id,
-            Event.completed_at.is_(None),
-            or_(*plays_on_side, Match.referee_registration_id == LineupMember.registration_id),
-            is_pending,
-            Match.scheduled_at < context.now + LOOKAHEAD,
-        )
-        .order_by(Match.status != MatchStatus.LIVE, Match.scheduled_at)
-        .limit(1)
+        _SELECT_NEXT_MATCH, {**period, "user_id": user.id, "user_ids": [user.id]}
     )
     row = rows.first()
     if row is None:
@@ -53,8 +69,9 @@ async def find_up_next(context: Context, user: User) -> UpNextItem | None:
             Match.event_id == match.event_id,
             Match.court_number == match.court_number,
             Match.scheduled_at < match.scheduled_at,
-            is_pending,
-        )
+            _IS_PENDING,
+        ),
+        period,
     )
     return UpNextItem(
         match=build_match_response(match, entries),

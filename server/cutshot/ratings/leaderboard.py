@@ -2,57 +2,75 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, literal_column, select
+from sqlalchemy import Integer, bindparam, case, func, literal_column, select
+from sqlalchemy.orm import aliased
 
 from cutshot.context import Context
 from cutshot.core.enums import Division
-from cutshot.core.pagination import PageRequest, fetch_page
+from cutshot.core.pagination import PageQuery, PageRequest
 from cutshot.ratings.models import MIN_RANKED_MATCH_COUNT, Rating
 from cutshot.ratings.schemas import DivisionRating, LeaderboardPage, LeaderboardRow
-from cutshot.ratings.service import get_player_ratings
-from cutshot.rules.elo import PlayerRating
+from cutshot.rules.elo import INITIAL_RATING
 from cutshot.users.models import User
 from cutshot.users.schemas import UserSummary
 
 # A literal, because PostgreSQL cannot match a bound parameter to the partial index's predicate.
-IS_RANKED = Rating.match_count >= literal_column(str(MIN_RANKED_MATCH_COUNT))
+MIN_MATCH_COUNT = literal_column(str(MIN_RANKED_MATCH_COUNT), Integer)
+IS_RANKED = Rating.match_count >= MIN_MATCH_COUNT
 
-SELECT_RANKED_PLAYERS = (
+RANKED_PLAYERS = PageQuery(
     select(User.id, User.display_name, User.username, User.photo_url, Rating.value, Rating.match_count)
     .join(Rating)
-    .where(IS_RANKED)
-)
-COUNT_HIGHER_RATINGS = select(func.count()).where(
-    Rating.division == bindparam("division"), IS_RANKED, Rating.value > bindparam("value")
+    .where(Rating.division == bindparam("division"), IS_RANKED),
+    [Rating.value, Rating.user_id],
+    descending=True,
 )
 COUNT_RATINGS_FROM_VALUE = select(
     func.count(), func.count().filter(Rating.value == bindparam("value"))
 ).where(Rating.division == bindparam("division"), IS_RANKED, Rating.value >= bindparam("value"))
 
+OtherRating = aliased(Rating)
+RANK = select(func.count() + 1).where(
+    OtherRating.division == Rating.division,
+    OtherRating.match_count >= MIN_MATCH_COUNT,
+    OtherRating.value > Rating.value,
+)
+SELECT_PLAYER_RATINGS = select(
+    Rating.division, Rating.value, Rating.match_count, case((IS_RANKED, RANK.scalar_subquery()))
+).where(Rating.user_id == bindparam("user_id"))
+SELECT_DIVISION_RATING = SELECT_PLAYER_RATINGS.where(Rating.division == bindparam("division"))
 
-async def build_division_rating(context: Context, division: Division, rating: PlayerRating) -> DivisionRating:
-    remaining_match_count = max(0, MIN_RANKED_MATCH_COUNT - rating.match_count)
-    rank = None
-    if remaining_match_count == 0:
-        parameters = {"division": division, "value": rating.value}
-        rank = (await context.session.scalars(COUNT_HIGHER_RATINGS, parameters)).one() + 1
+
+def build_division_rating(
+    division: Division, value: int = INITIAL_RATING, match_count: int = 0, rank: int | None = None
+) -> DivisionRating:
+    """The parameters are the columns of SELECT_PLAYER_RATINGS."""
     return DivisionRating(
         division=division,
         rank=rank,
-        rating=rating.value,
-        match_count=rating.match_count,
-        remaining_match_count=remaining_match_count,
+        rating=value,
+        match_count=match_count,
+        remaining_match_count=max(0, MIN_RANKED_MATCH_COUNT - match_count),
     )
 
 
-async def compute_ranks(context: Context, division: Division, values: list[int]) -> dict[int, int]:
+async def get_division_rating(context: Context, division: Division, user_id: UUID) -> DivisionRating:
+    result = await context.session.execute(SELECT_DIVISION_RATING, {"division": division, "user_id": user_id})
+    row = result.first()
+    return build_division_rating(*row) if row else build_division_rating(division)
+
+
+async def compute_ranks(
+    context: Context, division: Division, values: list[int], page: PageRequest
+) -> dict[int, int]:
     """Map each of a page's descending `values` to its rank. The first value can continue an earlier page."""
     if not values:
         return {}
-    result = await context.session.execute(
-        COUNT_RATINGS_FROM_VALUE, {"division": division, "value": values[0]}
-    )
-    preceding_count, tied_count = result.one()
+    preceding_count = tied_count = values.count(values[0])
+    if page.cursor:
+        parameters = {"division": division, "value": values[0]}
+        result = await context.session.execute(COUNT_RATINGS_FROM_VALUE, parameters)
+        preceding_count, tied_count = result.one()
     ranks = {values[0]: preceding_count - tied_count + 1}
     for index, value in enumerate(value for value in values if value != values[0]):
         ranks.setdefault(value, preceding_count + index + 1)
@@ -62,22 +80,18 @@ async def compute_ranks(context: Context, division: Division, values: list[int])
 async def get_leaderboard(
     context: Context, division: Division, viewer_id: UUID, page: PageRequest
 ) -> LeaderboardPage:
-    statement = SELECT_RANKED_PLAYERS.where(Rating.division == division)
-    rows, next_cursor = await fetch_page(
-        context.session, statement, [Rating.value, Rating.user_id], page, descending=True
-    )
-    ranks = await compute_ranks(context, division, [row.value for row in rows])
-    viewer_rating = (await get_player_ratings(context, division, [viewer_id]))[viewer_id]
+    rows, next_cursor = await RANKED_PLAYERS.fetch_page(context.session, page, {"division": division})
+    ranks = await compute_ranks(context, division, [row.value for row in rows], page)
     return LeaderboardPage(
         items=[
             LeaderboardRow(
-                rank=ranks[row.value],
-                user=UserSummary.model_validate(row),
-                rating=row.value,
-                match_count=row.match_count,
+                rank=ranks[value],
+                user=UserSummary(id=user_id, display_name=name, username=username, photo_url=photo_url),
+                rating=value,
+                match_count=match_count,
             )
-            for row in rows
+            for user_id, name, username, photo_url, value, match_count, *_ in rows
         ],
         next_cursor=next_cursor,
-        viewer=await build_division_rating(context, division, viewer_rating),
+        viewer=await get_division_rating(context, division, viewer_id),
     )

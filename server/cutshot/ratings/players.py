@@ -8,29 +8,24 @@ from cutshot.context import Context
 from cutshot.core.enums import Division
 from cutshot.core.pagination import Page, PageRequest, fetch_page
 from cutshot.events.models import Event
-from cutshot.ratings.leaderboard import build_division_rating
+from cutshot.ratings.leaderboard import SELECT_PLAYER_RATINGS, build_division_rating
 from cutshot.ratings.models import Rating, RatingHistory, RecordedResult
 from cutshot.ratings.schemas import PlayerRatingsResponse, RatingHistoryItem
-from cutshot.rules.elo import PlayerRating
 from cutshot.users.models import User
 from cutshot.users.schemas import UserSummary
 from cutshot.users.service import get_user_or_raise
+
+SELECT_PLAYED_RATINGS = SELECT_PLAYER_RATINGS.where(Rating.match_count > 0).order_by(
+    Rating.match_count.desc(), Rating.division
+)
 
 
 async def list_player_ratings(context: Context, user_id: UUID) -> PlayerRatingsResponse:
     """List the divisions in which the player has a rated match, the most played first."""
     user = await get_user_or_raise(context, user_id)
-    ratings = await context.session.execute(
-        select(Rating.division, Rating.value, Rating.match_count)
-        .where(Rating.user_id == user_id, Rating.match_count > 0)
-        .order_by(Rating.match_count.desc(), Rating.division)
-    )
+    rows = await context.session.execute(SELECT_PLAYED_RATINGS, {"user_id": user_id})
     return PlayerRatingsResponse(
-        user=UserSummary.model_validate(user),
-        ratings=[
-            await build_division_rating(context, division, PlayerRating(value, match_count))
-            for division, value, match_count in ratings
-        ],
+        user=UserSummary.model_validate(user), ratings=[build_division_rating(*row) for row in rows]
     )
 
 

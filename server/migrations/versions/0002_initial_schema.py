@@ -1101,6 +1101,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_matches")),
     )
     op.create_index(op.f("ix_matches_event_id"), "matches", ["event_id"], unique=False)
+    op.create_index(
+        "ix_matches_named_players",
+        "matches",
+        ["player_ids_a", "player_ids_b"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_where=sa.text(
+            "finalized_at IS NULL AND (player_ids_a IS NOT NULL OR player_ids_b IS NOT NULL)"
+        ),
+    )
     op.create_table(
         "progress_notes",
         sa.Column("session_id", sa.Uuid(), nullable=False),
@@ -1136,6 +1146,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_match_changes_match_id"), table_name="match_changes")
     op.drop_table("match_changes")
     op.drop_table("progress_notes")
+    op.drop_index(
+        "ix_matches_named_players",
+        table_name="matches",
+        postgresql_using="gin",
+        postgresql_where=sa.text(
+            "finalized_at IS NULL AND (player_ids_a IS NOT NULL OR player_ids_b IS NOT NULL)"
+        ),
+    )
     op.drop_index(op.f("ix_matches_event_id"), table_name="matches")
     op.drop_table("matches")
     op.drop_index(op.f("ix_lineup_members_user_id"), table_name="lineup_members")

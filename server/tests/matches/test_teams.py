@@ -65,6 +65,22 @@ async def test_substitute_is_found_by_username_as_typed(league, organizer):
     assert await league.get_ratings() == [1520, None, None, 1480, 1480, 1520]
 
 
+async def test_substitute_from_outside_the_lineup_has_the_match_up_next(league, organizer, player, clock):
+    await update_lineup(league, organizer, [0], substituteUsername=player.user.username)
+    clock.set_time(league.event.start_at)
+
+    item = (await player.get_json("/api/me/up-next"))["item"]
+
+    assert (item["match"]["name"], item["role"], item["opponentName"]) == ("Match 1", "player", "Blockers")
+
+
+async def test_replaced_player_has_no_match_up_next(league, organizer, sign_in, clock):
+    await update_lineup(league, organizer, [0, 2])
+    clock.set_time(league.event.start_at)
+
+    assert await (await sign_in(league.users[1])).get_json("/api/me/up-next") == {"item": None}
+
+
 @pytest.mark.parametrize("user_indexes", [[0], [0, 1, 2], [0, 5]])
 async def test_doubles_lineup_needs_exactly_two_team_members(league, organizer, user_indexes):
     assert get_error(await update_lineup(league, organizer, user_indexes)) == (422, "lineup_invalid")
