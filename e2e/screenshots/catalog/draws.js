@@ -27,6 +27,11 @@ export default [
     ...openEventScreen('CourtBoard', 'Oak City Sand Open'),
     act: pressControl('button', /^Move /),
   },
+  {
+    name: 'court-board-results',
+    ...openEventScreen('CourtBoard', 'Oak City Sand Open'),
+    act: pressControl('radio', 'Results'),
+  },
   { name: 'court-board-league', ...openEventScreen('CourtBoard', 'Weeknight Sand League') },
   { name: 'pickup-match', ...openEventScreen('PickupMatch', 'Night Lights Sixes') },
 ];

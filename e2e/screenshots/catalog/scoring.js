@@ -15,6 +15,13 @@ export default [
     act: (page) => page.getByRole('radio', { name: 'Enter sets' }).click(),
   },
   {
+    name: 'scoring-outcome',
+    login: 'omar',
+    link: getScoringLink('scheduled'),
+    act: (page) => page.getByRole('button', { name: 'No-show, forfeit or injury' }).click(),
+    states: ['loaded', 'small'],
+  },
+  {
     name: 'scoring-correction',
     login: 'omar',
     link: getScoringLink('final'),

@@ -52,6 +52,7 @@ async def cancel_registration(
         )
     content = notices.build_update(event, "Entry cancelled", f"Your entry in {event.name} was cancelled.")
     await notices.notify_registrations(context, [(registration, content)], excluded_id=user.id)
+    await notices.notify_organizer_of_withdrawal(context, event, registration, user)
     await close_registrations(context, [registration], refunds_payments=refund_cents > 0)
     await record_change(context, event)
 
@@ -66,6 +67,7 @@ async def withdraw_registration(
     registration.withdrawn_at = context.now
     content = notices.build_update(event, "Entry withdrawn", f"Your entry was withdrawn from {event.name}.")
     await notices.notify_registrations(context, [(registration, content)], excluded_id=actor.id)
+    await notices.notify_organizer_of_withdrawal(context, event, registration, actor)
 
 
 async def end_registrations(

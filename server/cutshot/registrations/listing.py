@@ -12,7 +12,7 @@ from cutshot.events.models import Event
 from cutshot.registrations import responses
 from cutshot.registrations.models import ACTIVE_STATUSES, Registration, RegistrationStatus
 from cutshot.registrations.policies import RUNNING_STATUSES
-from cutshot.registrations.queries import select_named_registrations
+from cutshot.registrations.queries import IS_REPLACEMENT_CANDIDATE, select_named_registrations
 from cutshot.registrations.schemas import (
     EntryResponse,
     RegistrationCounts,
@@ -37,6 +37,7 @@ FILTER_CONDITIONS: dict[RegistrationFilter, ColumnElement[bool]] = {
     ),
     RegistrationFilter.NOT_CHECKED_IN: and_(IS_CONFIRMED, Registration.checked_in_at.is_(None)),
     RegistrationFilter.CLOSED: Registration.status.not_in(ACTIVE_STATUSES),
+    RegistrationFilter.REPLACEMENT: IS_REPLACEMENT_CANDIDATE,
 }
 
 

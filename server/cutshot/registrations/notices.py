@@ -10,7 +10,7 @@ from cutshot.events.models import Event
 from cutshot.notifications.models import NotificationCategory
 from cutshot.notifications.service import NotificationContent, notify_users, send_notifications
 from cutshot.registrations.models import Registration
-from cutshot.registrations.queries import get_recipient_ids
+from cutshot.registrations.queries import get_recipient_ids, select_named_registrations
 from cutshot.users.models import User
 
 STALE_TAGS = ("registrations", "events", "agenda", "payments")
@@ -54,6 +54,24 @@ async def notify_registrations(
     ]
     await send_notifications(context, [delivery for delivery in deliveries if delivery[0] != excluded_id])
     context.invalidate_tags({user_id for user_id, _ in deliveries}, *STALE_TAGS)
+
+
+async def notify_organizer_of_withdrawal(
+    context: Context, event: Event, registration: Registration, actor: User
+) -> None:
+    """Do nothing unless `registration` is drawn and `actor` is not the organizer."""
+    if not registration.is_drawn or actor.id == event.organizer_id:
+        return
+    statement = select_named_registrations().where(Registration.id == registration.id)
+    name = (await context.session.execute(statement)).one().name
+    content = NotificationContent(
+        category=NotificationCategory.TOURNAMENT_UPDATE,
+        title=f"{name} pulled out",
+        body=f"Their remaining matches in {event.name} are forfeited.",
+        link=f"events/{event.id}",
+        actor_id=actor.id,
+    )
+    await notify_users(context, [event.organizer_id], content)
 
 
 async def notify_offers(context: Context, event: Event, registrations: Collection[Registration]) -> None:

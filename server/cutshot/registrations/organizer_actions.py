@@ -13,6 +13,7 @@ from cutshot.payments.models import PaymentKind
 from cutshot.registrations import errors, notices
 from cutshot.registrations.models import ACTIVE_STATUSES, RESERVED_STATUSES, Registration, RegistrationStatus
 from cutshot.registrations.policies import RUNNING_STATUSES, require_running_event, require_status
+from cutshot.registrations.queries import IS_REPLACEMENT_CANDIDATE
 from cutshot.registrations.schemas import AttendanceUpdate
 from cutshot.registrations.transitions import close_registrations, confirm_without_payment, set_status
 from cutshot.registrations.waitlist import lock_registration, record_change
@@ -147,21 +148,20 @@ async def replace_registration(
     waitlisted_id: UUID | None,
     guest_name: str | None,
 ) -> Registration:
-    """Cancel `registration` with no refund, and give its seed to a waitlisted registration or a guest."""
+    """Cancel `registration` with no refund, and give its seed to an undrawn registration or a new guest."""
     require_status(registration, RegistrationStatus.CONFIRMED)
     if guest_name is not None and waitlisted_id is None:
         [replacement] = await insert_guests(context, event, [guest_name])
     else:
-        statement = select(Registration).filter_by(
-            id=waitlisted_id, event_id=event.id, status=RegistrationStatus.WAITLISTED
-        )
-        waitlisted = await context.session.scalar(statement)
-        if waitlisted is None or guest_name is not None:
+        statement = select(Registration).filter_by(id=waitlisted_id, event_id=event.id)
+        candidate = await context.session.scalar(statement.where(IS_REPLACEMENT_CANDIDATE))
+        if candidate is None or guest_name is not None:
             raise errors.ReplacementInvalidError(
-                f"expected either guest_name or a waitlisted registration of event_id={event.id}"
+                f"expected either guest_name or an undrawn registration of event_id={event.id}"
             )
-        replacement = waitlisted
-        await confirm_and_notify(context, event, replacement)
+        replacement = candidate
+        if replacement.status == RegistrationStatus.WAITLISTED:
+            await confirm_and_notify(context, event, replacement)
     replacement.seed, registration.seed = registration.seed, None
     body = f"The organizer gave your spot in {event.name} to another entry."
     content = notices.build_update(event, "Entry replaced", body, is_emailed=True)

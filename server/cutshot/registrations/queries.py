@@ -3,7 +3,7 @@
 from collections.abc import Collection, Iterable
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, and_, func, select
 from sqlalchemy.orm import aliased
 
 from cutshot.context import Context
@@ -16,6 +16,12 @@ EarlierRegistration = aliased(Registration)
 
 REGISTRATION_NAME = func.coalesce(Registration.guest_name, Team.name, User.display_name, "")
 
+# Waitlisted, or confirmed after the draw was published.
+IS_REPLACEMENT_CANDIDATE = and_(
+    Registration.status.in_((RegistrationStatus.WAITLISTED, RegistrationStatus.CONFIRMED)),
+    Registration.seed.is_(None),
+    Registration.withdrawn_at.is_(None),
+)
 IS_PROMOTABLE = (Registration.status == RegistrationStatus.WAITLISTED) & ~Registration.is_promotion_paused
 
 WAITLIST_POSITION = (

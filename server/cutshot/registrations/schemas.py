@@ -31,6 +31,7 @@ class RegistrationFilter(StrEnum):
     UNPAID = "unpaid"
     NOT_CHECKED_IN = "not_checked_in"
     CLOSED = "closed"
+    REPLACEMENT = "replacement"
 
 
 class RegistrationCreate(ApiModel):

@@ -10,6 +10,7 @@ from tests.registrations.support import (
     cancel,
     get_status,
     get_viewer,
+    list_notification_titles,
     post_action,
     register_and_pay,
 )
@@ -81,6 +82,20 @@ async def test_cancelling_drawn_registration_forfeits_its_match(make_event, orga
 
     draw = await organizer.get_json(f"/api/events/{event.id}/draw")
     assert [match["outcome"] for match in draw["matches"]] == ["forfeit"]
+
+
+@pytest.mark.parametrize("action", ["cancellation", "withdrawal"])
+async def test_organizer_is_notified_when_a_drawn_entry_leaves(
+    make_event, organizer, player, second_player, action
+):
+    event = await make_event()
+    await register(player, event)
+    registration = await register(second_player, event)
+    await organizer.put_json(f"/api/events/{event.id}/draw", {})
+
+    await post_action(second_player, registration, action)
+
+    assert await list_notification_titles(organizer) == ["Theo Lane pulled out"]
 
 
 async def test_event_cancellation_also_refunds_late_cancellations(

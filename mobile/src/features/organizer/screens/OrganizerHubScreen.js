@@ -54,7 +54,7 @@ export function OrganizerHubScreen({ navigation }) {
 
   return (
     <Screen
-      title="Organizer hub"
+      title="Organizer Hub"
       actions={<IconButton icon="plus" label="New event" variant="accent" onPress={openEditor} />}
       scroll={false}
       padded={false}

@@ -8,8 +8,8 @@ import { getStatusBadge } from '../registrationText';
 import { EntryAvatar } from './EntryAvatar';
 
 export function ReplaceSheet({ registration, visible, onClose }) {
-  const { data: waitlist } = useListRegistrationsQuery(
-    { eventId: registration.eventId, status: 'waitlisted' },
+  const { data: candidates } = useListRegistrationsQuery(
+    { eventId: registration.eventId, status: 'replacement' },
     { skip: !visible },
   );
   const [replaceEntry] = useToastMutation(useReplaceEntryMutation, {
@@ -44,7 +44,7 @@ export function ReplaceSheet({ registration, visible, onClose }) {
         The new entry takes over their seed and matches. Nothing is charged or refunded.
       </Text>
       <ListGroup>
-        {waitlist?.items.map((candidate) => (
+        {candidates?.items.map((candidate) => (
           <ListRow
             key={candidate.id}
             leading={<EntryAvatar entry={candidate} />}
@@ -56,7 +56,7 @@ export function ReplaceSheet({ registration, visible, onClose }) {
         ))}
       </ListGroup>
       <TextField
-        label={waitlist?.items.length ? 'Or a walk-up' : 'Walk-up name'}
+        label={candidates?.items.length ? 'Or a walk-up' : 'Walk-up name'}
         value={replacement.guestName ?? ''}
         onChangeText={(guestName) => setReplacement({ guestName })}
         maxLength={MAX_NAME_LENGTH}
