@@ -1975,7 +1975,7 @@ export type PageRegistrationResponse = {
     items: RegistrationResponse[];
     nextCursor: string | null;
 };
-export type RegistrationFilter = 'active' | 'confirmed' | 'pending_payment' | 'waitlisted' | 'unpaid' | 'not_checked_in' | 'closed';
+export type RegistrationFilter = 'active' | 'confirmed' | 'pending_payment' | 'waitlisted' | 'unpaid' | 'not_checked_in' | 'closed' | 'replacement';
 export type RegistrationCreate = {
     teamId?: string | null;
     lineupIds?: string[] | null;
