@@ -16,7 +16,7 @@ function linkToRegisteredEvent(name) {
   };
 }
 
-function press(role, name) {
+function createPressAction(role, name) {
   return (page) => page.getByRole(role, { name, exact: true }).first().click();
 }
 
@@ -25,13 +25,13 @@ const organizerList = { login: 'omar', link: linkToEvent('Queen of the Beach', '
 
 export default [
   { name: 'entries', ...entriesTab },
-  { name: 'entries-free-agents', ...entriesTab, act: press('radio', 'Free agents') },
-  { name: 'register-team', ...entriesTab, act: press('button', 'Register') },
+  { name: 'entries-free-agents', ...entriesTab, act: createPressAction('radio', 'Free agents') },
+  { name: 'register-team', ...entriesTab, act: createPressAction('button', 'Register') },
   {
     name: 'register-waitlist',
     login: 'maya',
     link: linkToEvent('Queen of the Beach'),
-    act: press('button', 'Join waitlist'),
+    act: createPressAction('button', 'Join waitlist'),
   },
   {
     name: 'register-hold',
@@ -43,14 +43,18 @@ export default [
     name: 'register-manage',
     login: 'maya',
     link: linkToEvent('Oak City Sand Open'),
-    act: press('button', 'Manage'),
+    act: createPressAction('button', 'Manage'),
   },
   { name: 'registrations', ...organizerList },
   {
     name: 'registrations-actions',
     login: 'omar',
     link: linkToEvent('Oak City Sand Open', '/registrations'),
-    act: press('button', /^Options for/),
+    act: createPressAction('button', /^Options for/),
   },
-  { name: 'registrations-walk-ups', ...organizerList, act: press('button', 'Add walk-ups') },
+  {
+    name: 'registrations-walk-ups',
+    ...organizerList,
+    act: createPressAction('button', 'Add walk-ups'),
+  },
 ];

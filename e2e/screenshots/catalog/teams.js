@@ -8,7 +8,7 @@ const blockParty = {
   link: async (api) => `teams/${(await findTeam(api, 'Block Party')).id}`,
 };
 
-function press(role, name) {
+function createPressAction(role, name) {
   return (page) => page.getByRole(role, { name }).click();
 }
 
@@ -27,7 +27,7 @@ export default [
     states: ['loaded', 'offline', 'small'],
   },
   { name: 'team-detail', ...blockParty },
-  { name: 'team-results', ...blockParty, act: press('tab', 'Results') },
-  { name: 'team-events', ...blockParty, act: press('tab', 'Events') },
-  { name: 'team-qr-code', ...blockParty, act: press('button', 'Show the QR code') },
+  { name: 'team-results', ...blockParty, act: createPressAction('tab', 'Results') },
+  { name: 'team-events', ...blockParty, act: createPressAction('tab', 'Events') },
+  { name: 'team-qr-code', ...blockParty, act: createPressAction('button', 'Show the QR code') },
 ];

@@ -1,5 +1,12 @@
 import { useDispatch } from 'react-redux';
-import { Button, Screen, TextField, useToast, useUnsavedChangesGuard } from '../../../components';
+import {
+  Button,
+  ListGroup,
+  ListRow,
+  Screen,
+  useToast,
+  useUnsavedChangesGuard,
+} from '../../../components';
 import { useIsOffline } from '../../../services/connectivity';
 import { currentUserLoaded } from '../../../store/sessionSlice';
 import { ProfileFields } from '../../auth/components/ProfileFields';
@@ -34,12 +41,13 @@ export function ProfileEditorScreen({ navigation }) {
       <PhotoEditor user={user} />
       <ProfileFields form={form} />
       {user.email ? (
-        <TextField
-          label="Email"
-          value={user.email}
-          hint="You sign in with this. Other players never see it."
-          editable={false}
-        />
+        <ListGroup>
+          <ListRow
+            icon="email-outline"
+            title={user.email}
+            subtitle="You sign in with this. Other players never see it."
+          />
+        </ListGroup>
       ) : null}
     </Screen>
   );

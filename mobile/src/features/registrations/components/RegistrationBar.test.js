@@ -18,7 +18,7 @@ function renderBar(viewer, responses = {}, options = {}) {
   });
 }
 
-async function press(name, role = 'button') {
+async function pressButton(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
 }
 
@@ -30,8 +30,8 @@ it('opens checkout for a held spot', async () => {
   const { navigation } = await renderBar(buildViewer({ feeCents: 4000 }), {
     [REGISTER]: buildRegistration({ status: 'pending_payment' }),
   });
-  await press('Register');
-  await press('Continue to payment');
+  await pressButton('Register');
+  await pressButton('Continue to payment');
   await waitFor(() =>
     expect(navigation.navigate).toHaveBeenCalledWith('Checkout', {
       kind: 'event',
@@ -42,17 +42,17 @@ it('opens checkout for a held spot', async () => {
 
 it('registers the lineup that the captain picked', async () => {
   const { fakeApi } = await renderBar(buildCaptainViewer(), { [REGISTER]: buildRegistration() });
-  await press('Register');
-  await press('Theo Lane', 'checkbox');
-  await press('Kim Dunn', 'checkbox');
-  await press('Confirm registration');
+  await pressButton('Register');
+  await pressButton('Theo Lane', 'checkbox');
+  await pressButton('Kim Dunn', 'checkbox');
+  await pressButton('Confirm registration');
   await expectRequest(fakeApi, REGISTER, { teamId: 't1', lineupIds: ['maya', 'kim'] });
 });
 
 it('disables registration of a doubles lineup with three players', async () => {
   await renderBar(buildCaptainViewer());
-  await press('Register');
-  await press('Kim Dunn', 'checkbox');
+  await pressButton('Register');
+  await pressButton('Kim Dunn', 'checkbox');
   expect(screen.getByRole('button', { name: 'Confirm registration' })).toBeDisabled();
 });
 
@@ -60,8 +60,8 @@ it('names the player who is already registered', async () => {
   await renderBar(buildCaptainViewer(), {
     [REGISTER]: apiError(409, 'player_already_registered', { displayName: 'Theo Lane' }),
   });
-  await press('Register');
-  await press('Confirm registration');
+  await pressButton('Register');
+  await pressButton('Confirm registration');
   expect(await screen.findByText(/Theo Lane is already playing/)).toBeOnTheScreen();
 });
 
@@ -70,9 +70,9 @@ it('joins the free agents of a team event', async () => {
   const { fakeApi } = await renderBar(buildCaptainViewer({ captainedTeams: [] }), {
     [route]: null,
   });
-  await press('Register');
-  await press('As a free agent', 'radio');
-  await press('Join as a free agent');
+  await pressButton('Register');
+  await pressButton('As a free agent', 'radio');
+  await pressButton('Join as a free agent');
   await expectRequest(fakeApi, route);
 });
 
@@ -81,9 +81,9 @@ it('sends the consent to an automatic charge with a waitlist registration', asyn
     'GET /api/cards': [{ id: 'c1', lastDigits: '4242', isDefault: true }],
     [REGISTER]: buildRegistration({ status: 'waitlisted', waitlistPosition: 2 }),
   });
-  await press('Join waitlist');
+  await pressButton('Join waitlist');
   fireEvent(await screen.findByRole('switch', { name: /Charge my card/ }), 'valueChange', true);
-  await press('Join the waitlist');
+  await pressButton('Join the waitlist');
   await expectRequest(fakeApi, REGISTER, { allowsAutoCharge: true });
 });
 
@@ -110,10 +110,10 @@ it.each([
   const { fakeApi } = await renderBar(buildViewer({ registration, refundCents }), {
     [CANCEL]: registration,
   });
-  await press('Manage');
-  await press('Cancel registration');
+  await pressButton('Manage');
+  await pressButton('Cancel registration');
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-  await press('Yes, cancel registration');
+  await pressButton('Yes, cancel registration');
   await expectRequest(fakeApi, CANCEL, { expectedRefundCents: refundCents });
 });
 
@@ -123,9 +123,9 @@ it('withdraws a drawn registration after the start', async () => {
   const { fakeApi } = await renderBar(buildViewer({ registration, hasStarted: true }), {
     [route]: null,
   });
-  await press('Manage');
-  await press('Withdraw');
-  await press('Yes, withdraw');
+  await pressButton('Manage');
+  await pressButton('Withdraw');
+  await pressButton('Yes, withdraw');
   await expectRequest(fakeApi, route);
 });
 
@@ -133,7 +133,7 @@ it('lets a listed player leave the lineup but not cancel', async () => {
   await renderBar(
     buildViewer({ registration: buildRegistration({ teamId: 't1' }), canManage: false }),
   );
-  await press('Manage');
+  await pressButton('Manage');
   expect(await screen.findByRole('button', { name: 'Leave the lineup' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Cancel registration' })).toBeNull();
 });

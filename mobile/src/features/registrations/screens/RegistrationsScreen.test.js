@@ -37,7 +37,7 @@ async function renderList(registrationFields, responses = {}) {
   return result;
 }
 
-async function press(name, role = 'button') {
+async function pressButton(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
 }
 
@@ -47,14 +47,14 @@ function expectBodies(fakeApi, route, bodies) {
 
 it('filters by status', async () => {
   const { fakeApi } = await renderList();
-  await press('Waitlist · 1', 'radio');
+  await pressButton('Waitlist · 1', 'radio');
   await waitFor(() => expect(fakeApi.getRequests(LIST).at(-1).params.status).toBe('waitlisted'));
 });
 
 it('checks an entry in with one tap', async () => {
   const route = 'PATCH /api/registrations/r1/attendance';
   const { fakeApi } = await renderList({}, { [route]: null });
-  await press('Check in Maya Brooks');
+  await pressButton('Check in Maya Brooks');
   await expectBodies(fakeApi, route, [{ isCheckedIn: true }]);
 });
 
@@ -65,40 +65,40 @@ it('asks before approving past capacity', async () => {
     { status: 'waitlisted', waitlistPosition: 1 },
     { [route]: ({ body }) => (body.exceedsCapacity ? null : capacityError) },
   );
-  await press('Options for Maya Brooks');
-  await press(/^Approve/);
-  await press('Go over capacity');
+  await pressButton('Options for Maya Brooks');
+  await pressButton(/^Approve/);
+  await pressButton('Go over capacity');
   await expectBodies(fakeApi, route, [{ exceedsCapacity: false }, { exceedsCapacity: true }]);
 });
 
 it('states the amount before refunding', async () => {
   await renderList({ feeCents: 4000, paidCents: 4000, paymentState: 'paid_in_app' });
-  await press('Options for Maya Brooks');
-  await press('Refund $40 and remove');
+  await pressButton('Options for Maya Brooks');
+  await pressButton('Refund $40 and remove');
   expect(await screen.findByText(/\$40 goes back/)).toBeOnTheScreen();
 });
 
 it('replaces a no-show with a walk-up', async () => {
   const route = 'POST /api/registrations/r1/replacement';
   const { fakeApi } = await renderList({ isDrawn: true }, { [route]: null });
-  await press('Options for Maya Brooks');
-  await press('Replace a no-show');
+  await pressButton('Options for Maya Brooks');
+  await pressButton('Replace a no-show');
   fireEvent.changeText(await screen.findByLabelText(/walk-up$/i), 'Ana Kowal');
-  await press('Replace');
+  await pressButton('Replace');
   await expectBodies(fakeApi, route, [{ guestName: 'Ana Kowal' }]);
 });
 
 it('offers to replace a no-show that was already withdrawn', async () => {
   await renderList({ isDrawn: true, isWithdrawn: true });
-  await press('Options for Maya Brooks');
+  await pressButton('Options for Maya Brooks');
   expect(await screen.findByText('Replace a no-show')).toBeOnTheScreen();
 });
 
 it('keeps a pasted list that the server refuses', async () => {
   await renderList({}, { [ADD_GUESTS]: apiError(422, 'guest_list_too_long', { limit: 256 }) });
-  await press('Add walk-ups');
+  await pressButton('Add walk-ups');
   fireEvent.changeText(await screen.findByLabelText('Player names'), 'Ana\nLuis');
-  await press('Add to the event');
+  await pressButton('Add to the event');
   expect(await screen.findByText('Add up to 256 names at a time.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Player names')).toHaveDisplayValue('Ana\nLuis');
 });
@@ -109,8 +109,8 @@ it('opens the CSV download', async () => {
     {},
     { 'POST /api/events/e1/registration-exports': { downloadPath } },
   );
-  await press('More');
-  await press('Export as CSV');
+  await pressButton('More');
+  await pressButton('Export as CSV');
   await waitFor(() =>
     expect(services.sharing.openedUrls).toEqual([expect.stringContaining(downloadPath)]),
   );

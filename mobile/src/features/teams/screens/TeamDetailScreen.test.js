@@ -25,7 +25,7 @@ async function renderTeam(team = buildTeam(), responses = {}) {
   return result;
 }
 
-async function press(name, role = 'button') {
+async function pressControl(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
 }
 
@@ -36,14 +36,14 @@ it('shows the win rate', async () => {
 
 it('opens a match from the results', async () => {
   const { navigation } = await renderTeam();
-  await press('Results', 'tab');
-  await press(/vs Net Gains, 21–15/);
+  await pressControl('Results', 'tab');
+  await pressControl(/vs Net Gains, 21–15/);
   expect(navigation.navigate).toHaveBeenCalledWith('MatchDetail', { matchId: 'm1' });
 });
 
 it('copies the share code', async () => {
   const { services } = await renderTeam();
-  await press('Copy the code');
+  await pressControl('Copy the code');
   expect(services.clipboard.copiedTexts).toEqual(['K7QM-4XPD']);
 });
 
@@ -51,17 +51,17 @@ it('explains an unknown username under its field', async () => {
   await renderTeam(buildTeam(), {
     'POST /api/teams/t1/invitations': apiError(404, 'username_not_found'),
   });
-  await press('Invite by username');
+  await pressControl('Invite by username');
   fireEvent.changeText(await screen.findByLabelText('Username'), 'nobody');
-  await press('Send invitation');
+  await pressControl('Send invitation');
   expect(await screen.findByText(/Nobody has that username/)).toBeOnTheScreen();
 });
 
 it('makes a member captain', async () => {
   const route = 'PUT /api/teams/t1/members/theo';
   const { fakeApi } = await renderTeam(buildTeam(), { [route]: null });
-  await press('Options for Theo Lane');
-  await press('Make captain');
+  await pressControl('Options for Theo Lane');
+  await pressControl('Make captain');
   await waitFor(() =>
     expect(fakeApi.getRequests(route)).toMatchObject([{ body: { isCaptain: true } }]),
   );
@@ -69,9 +69,9 @@ it('makes a member captain', async () => {
 
 it('goes back after disbanding', async () => {
   const { navigation } = await renderTeam(buildTeam(), { 'DELETE /api/teams/t1': null });
-  await press('Team options');
-  await press('Disband the team');
-  await press('Disband');
+  await pressControl('Team options');
+  await pressControl('Disband the team');
+  await pressControl('Disband');
   await waitFor(() => expect(navigation.goBack).toHaveBeenCalled());
 });
 
