@@ -78,7 +78,11 @@ async def replace_entry(
             raise ReplacementInvalidError(f"registration_id={request.registration_id} is already in the draw")
         scored_matches = [match for match in state.matches if match.has_score]
         replacement = await replace_registration(
-            context, event, registration, waitlisted_id=request.registration_id, guest_name=request.guest_name
+            context,
+            event,
+            registration,
+            replacement_id=request.registration_id,
+            guest_name=request.guest_name,
         )
         state.entries = await load_event_entries(context, event.id)
         _substitute_entry(state, registration.id, replacement.id, organizer.id)

@@ -145,15 +145,15 @@ async def replace_registration(
     event: Event,
     registration: Registration,
     *,
-    waitlisted_id: UUID | None,
+    replacement_id: UUID | None,
     guest_name: str | None,
 ) -> Registration:
     """Cancel `registration` with no refund, and give its seed to an undrawn registration or a new guest."""
     require_status(registration, RegistrationStatus.CONFIRMED)
-    if guest_name is not None and waitlisted_id is None:
+    if guest_name is not None and replacement_id is None:
         [replacement] = await insert_guests(context, event, [guest_name])
     else:
-        statement = select(Registration).filter_by(id=waitlisted_id, event_id=event.id)
+        statement = select(Registration).filter_by(id=replacement_id, event_id=event.id)
         candidate = await context.session.scalar(statement.where(IS_REPLACEMENT_CANDIDATE))
         if candidate is None or guest_name is not None:
             raise errors.ReplacementInvalidError(
