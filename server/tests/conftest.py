@@ -54,10 +54,18 @@ def processor(integrations):
     return integrations.payment_processor
 
 
+@pytest.fixture(scope="session")
+def engine_by_url():
+    """An engine caches compiled statements, which cost a test more than running them does."""
+    return {}
+
+
 @pytest.fixture
-async def runtime(settings, integrations):
+async def runtime(settings, integrations, engine_by_url):
     """A Runtime on an empty database."""
     runtime = Runtime(settings, integrations)
+    runtime.engine = engine_by_url.setdefault(settings.database_url, runtime.engine)
+    runtime.session_factory.configure(bind=runtime.engine)
     async with runtime.engine.begin() as connection:
         statements = [f'DELETE FROM "{table.name}"' for table in reversed(Base.metadata.sorted_tables)]
         statements.append(f"DROP SCHEMA IF EXISTS {PROCESSOR_SCHEMA_NAME} CASCADE")
