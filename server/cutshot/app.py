@@ -2,6 +2,7 @@
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from functools import partial
 
 import socketio
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
@@ -140,5 +141,6 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
 
     register_connection_handlers(runtime)
     register_chat_handlers(runtime)
-    app.mount("/socket.io", socketio.ASGIApp(integrations.socket_server, socketio_path=None))
+    # As the outermost middleware, Socket.IO sends each packet without passing through the HTTP middleware.
+    app.add_middleware(partial(socketio.ASGIApp, integrations.socket_server))
     return app

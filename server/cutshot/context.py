@@ -114,3 +114,11 @@ async def open_request_context(request: Request) -> AsyncIterator[Context]:
 
 # The function scope commits before the response is sent, so a failed commit is an error response.
 ContextDep = Annotated[Context, Depends(open_request_context, scope="function")]
+
+
+async def enable_autocommit(context: ContextDep) -> None:
+    await context.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+
+
+# For a frequent route that neither locks nor writes: it saves the round trips of BEGIN and COMMIT.
+NO_TRANSACTION = Depends(enable_autocommit)

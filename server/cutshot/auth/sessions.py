@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
-from functools import cache, partial
+from functools import cache, lru_cache, partial
 from uuid import UUID, uuid4
 
 import jwt
@@ -56,12 +56,18 @@ async def start_session(context: Context, user: User) -> SessionResponse:
     return SessionResponse(token=token, user=await build_current_user_response(context, user))
 
 
-async def authenticate_token(context: Context, token: str) -> Principal:
+@lru_cache(maxsize=10_000)
+def decode_session_id(token: str, secret: SecretStr) -> UUID:
+    """Safe to cache, because expiry and revocation are in the session row, not in `token`."""
     try:
-        claims = jwt.decode(token, load_signing_key(context.settings.session_secret), [TOKEN_ALGORITHM])
+        claims = jwt.decode(token, load_signing_key(secret), [TOKEN_ALGORITHM])
     except jwt.InvalidTokenError:
         raise UnauthenticatedError("the session token is malformed or has a wrong signature") from None
-    session_id = UUID(claims["sid"])
+    return UUID(claims["sid"])
+
+
+async def authenticate_token(context: Context, token: str) -> Principal:
+    session_id = decode_session_id(token, context.settings.session_secret)
     user = await context.session.scalar(SELECT_SESSION_USER, {"session_id": session_id, "now": context.now})
     if user is None:
         raise UnauthenticatedError("the session is revoked or expired")

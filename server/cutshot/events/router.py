@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from cutshot.auth.dependencies import CurrentUser, OrganizerUser
-from cutshot.context import ContextDep
+from cutshot.context import NO_TRANSACTION, ContextDep
 from cutshot.core.enums import Division
 from cutshot.core.pagination import Page, PageRequestDep
 from cutshot.core.schemas import Latitude, Longitude, Timestamp
@@ -15,7 +15,7 @@ from cutshot.events.schemas import AnnouncementResponse, EventCreate, EventDetai
 router = APIRouter(tags=["events"])
 
 
-@router.get("/events")
+@router.get("/events", dependencies=[NO_TRANSACTION])
 async def list_events(
     context: ContextDep,
     user: CurrentUser,

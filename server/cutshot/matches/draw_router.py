@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Header, Response, status
 
 from cutshot.auth.dependencies import CurrentUser
-from cutshot.context import ContextDep
+from cutshot.context import NO_TRANSACTION, ContextDep
 from cutshot.events.service import get_event_or_raise
 from cutshot.matches import draw_cache, draws, entry_changes, playoffs, summary
 from cutshot.matches.requests import (
@@ -25,7 +25,9 @@ from cutshot.matches.schemas import (
 router = APIRouter()
 
 
-@router.get("/events/{event_id}/draw", tags=["matches"], response_model=DrawResponse)
+@router.get(
+    "/events/{event_id}/draw", tags=["matches"], response_model=DrawResponse, dependencies=[NO_TRANSACTION]
+)
 async def get_draw(
     context: ContextDep,
     user: CurrentUser,

@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from cutshot.auth.dependencies import CurrentUser
-from cutshot.context import ContextDep
+from cutshot.context import NO_TRANSACTION, ContextDep
 from cutshot.core.enums import Division
 from cutshot.core.pagination import Page, PageRequestDep
 from cutshot.ratings import leaderboard, players
@@ -12,7 +12,7 @@ from cutshot.ratings.schemas import LeaderboardPage, PlayerRatingsResponse, Rati
 router = APIRouter(tags=["ratings"])
 
 
-@router.get("/rankings/{division}")
+@router.get("/rankings/{division}", dependencies=[NO_TRANSACTION])
 async def get_leaderboard(
     context: ContextDep, user: CurrentUser, division: Division, page: PageRequestDep
 ) -> LeaderboardPage:
