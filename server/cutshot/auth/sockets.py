@@ -1,5 +1,6 @@
 """Socket.IO handshake and room membership."""
 
+import asyncio
 from typing import Any, Literal
 from uuid import UUID
 
@@ -28,6 +29,8 @@ class RoomRequest(ApiModel):
 
 def register_connection_handlers(runtime: Runtime) -> None:
     server = runtime.integrations.socket_server
+    closed_socket_ids: list[str] = []
+    deletion_lock = asyncio.Lock()
 
     async def handle_connect(socket_id: str, environ: dict[str, Any], auth: Any = None) -> None:
         try:
@@ -41,10 +44,16 @@ def register_connection_handlers(runtime: Runtime) -> None:
         await server.enter_room(socket_id, get_room_name("user", principal.user.id))
 
     async def handle_disconnect(socket_id: str, reason: str) -> None:
-        async with runtime.open_context() as context:
-            await context.session.execute(
-                delete(SocketConnection).where(SocketConnection.socket_id == socket_id)
-            )
+        """Delete in batches, one at a time, so that a mass disconnect cannot exhaust the connection pool."""
+        closed_socket_ids.append(socket_id)
+        async with deletion_lock:
+            socket_ids = closed_socket_ids.copy()
+            closed_socket_ids.clear()
+            if socket_ids:
+                async with runtime.open_context() as context:
+                    await context.session.execute(
+                        delete(SocketConnection).where(SocketConnection.socket_id.in_(socket_ids))
+                    )
 
     async def handle_room_join(socket_id: str, payload: Any = None) -> dict[str, Any]:
         try:
