@@ -30,7 +30,10 @@ function getSectionTitle({ status, startAt, timeZone }) {
  */
 export function buildSectionRows(events, hasNextPage) {
   const eventsByTitle = new Map();
-  for (const event of events) {
+  // An event is in progress from its first score, which can precede its start time.
+  const runningEvents = events.filter((event) => event.status === 'in_progress');
+  const upcomingEvents = events.filter((event) => event.status !== 'in_progress');
+  for (const event of [...runningEvents, ...upcomingEvents]) {
     const title = getSectionTitle(event);
     eventsByTitle.set(title, [...(eventsByTitle.get(title) ?? []), event]);
   }

@@ -26,3 +26,9 @@ it('omits the count of a section that may continue on the next page', () => {
 
   expect(headings.map((heading) => heading.eventCount)).toEqual([1, null]);
 });
+
+it('lists an event that began early above those with an earlier start time', () => {
+  const events = [buildEvent({ id: 'e1' }), buildEvent({ id: 'e2', status: 'in_progress' })];
+
+  expect(buildSectionRows(events, false)[0].title).toBe('Happening now');
+});
