@@ -27,7 +27,7 @@ test('acceptance 1: a new user sees an empty Discover and the bundled courts', a
   await page.getByLabel('6-digit code').fill(code);
   await page.getByLabel('Name', { exact: true }).fill('Noor Haddad');
   await page.getByLabel('Username').fill('noor.first');
-  // The other tests share this database, and hold their events around Raleigh.
+  // The other tests share this database, and none holds an event near Asheville.
   await page.getByRole('button', { name: /Home city/ }).click();
   await page.getByLabel('Search cities').fill('Asheville');
   await page.getByRole('button', { name: 'Asheville, NC' }).click();

@@ -1,5 +1,5 @@
 const DAY_MS = 24 * 60 * 60 * 1000;
-const ASHEVILLE_CITY_ID = 4453066;
+const CHARLOTTE_CITY_ID = 4460243;
 
 /** Creates a single-elimination tournament of walk-up teams, 'Team 1' upward, and returns its draw. */
 export async function publishGuestDraw(organizerApi, { name, entryCount, currentTime }) {
@@ -9,7 +9,7 @@ export async function publishGuestDraw(organizerApi, { name, entryCount, current
     division: 'BB',
     format: 'single_elimination',
     venueText: 'Riverside Sand Courts',
-    cityId: ASHEVILLE_CITY_ID,
+    cityId: CHARLOTTE_CITY_ID,
     courtCount: 8,
     capacity: entryCount,
     startAt: new Date(currentTime.getTime() + 90 * DAY_MS).toISOString(),
