@@ -36,7 +36,7 @@ export default [
       await openProfileSetup(page);
       await page.getByRole('button', { name: /Home city/ }).click();
       await page.getByLabel('Search cities').fill('ral');
-      await page.getByText('Raleigh, NC', { exact: true }).waitFor();
+      await page.getByRole('button', { name: /, NC$/ }).first().waitFor();
     },
   },
 ];

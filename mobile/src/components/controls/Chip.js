@@ -5,6 +5,9 @@ import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { Touchable } from './Touchable';
 
+// Fits the narrowest phone, also in a scrolling row, which sets no width of its own.
+const MAX_CHIP_WIDTH = 260;
+
 export function Chip({ label, icon, selected, onPress, disabled, role, onLayout }) {
   const styles = useStyles();
   const color = selected ? 'onAccent' : 'text';
@@ -61,6 +64,7 @@ const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
     justifyContent: 'center',
     gap: 6,
     minWidth: sizes.touchTarget,
+    maxWidth: MAX_CHIP_WIDTH,
     minHeight: 36,
     paddingHorizontal: 13,
     borderWidth: 1,

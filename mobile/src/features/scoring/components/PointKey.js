@@ -63,7 +63,13 @@ const useStyles = makeStyles(({ colors, radii, spacing }) => ({
   },
   accentKey: { borderColor: colors.accentShade, backgroundColor: colors.accent },
   // Equal flexible ends keep both numerals on one line, whatever the names' lengths.
-  heading: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.sm },
+  heading: {
+    alignSelf: 'stretch',
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+  },
   footer: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: spacing.xs },
   hidden: { opacity: 0 },
 }));

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { TextInput } from 'react-native';
-import { Avatar, MAX_FONT_SCALE, Row, Text } from '../../../components';
+import { Avatar, MAX_FONT_SCALE, Row, Stack, Text } from '../../../components';
 import { makeStyles, useTheme } from '../../../theme';
 
 export function PointsField({ control, side, sideName, setIndex, disabled }) {
@@ -11,9 +11,11 @@ export function PointsField({ control, side, sideName, setIndex, disabled }) {
   return (
     <Row gap="md">
       <Avatar name={sideName} size={32} />
-      <Text flex variant="cardTitle" numberOfLines={2}>
-        {sideName}
-      </Text>
+      <Stack flex>
+        <Text variant="cardTitle" numberOfLines={2}>
+          {sideName}
+        </Text>
+      </Stack>
       <TextInput
         aria-label={`Set ${setIndex + 1} points for ${sideName}`}
         value={field.value}
