@@ -12,7 +12,7 @@ from tests.factories.events import create_event
 from tests.factories.images import build_photo_upload
 from tests.factories.matches import Tournament
 from tests.factories.payments import create_payment, pay_for_purchase, save_card
-from tests.factories.registrations import create_registration, register
+from tests.factories.registrations import create_registration, register_client
 from tests.factories.teams import create_team
 from tests.support import fetch_all, get_error, wait_until
 
@@ -57,10 +57,10 @@ async def use_event_features(runtime, leaver, organizer, teammate):
     await leaver.post_json(f"/api/teams/{team['id']}/invitations", {"username": teammate.user.username})
     await teammate.post_json(f"/api/teams/{team['id']}/acceptance")
     team_event = await create_event(runtime, organizer.user, team_size=2)
-    await register(
+    await register_client(
         leaver, team_event, teamId=team["id"], lineupIds=[str(leaver.user.id), str(teammate.user.id)]
     )
-    registration = await register(leaver, await create_event(runtime, organizer.user, fee_cents=4000))
+    registration = await register_client(leaver, await create_event(runtime, organizer.user, fee_cents=4000))
     await pay_for_purchase(leaver, "event", registration["id"])
 
 
@@ -68,8 +68,8 @@ async def use_match_features(runtime, leaver, organizer, opponent):
     event = await create_event(
         runtime, organizer.user, start_at=runtime.integrations.clock.get_time() + timedelta(hours=1)
     )
-    await register(leaver, event)
-    await register(opponent, event)
+    await register_client(leaver, event)
+    await register_client(opponent, event)
     tournament = Tournament(organizer, event, users=[], registration_ids=[])
     await tournament.publish_draw()
     await tournament.play_ready_matches()
@@ -131,7 +131,7 @@ async def test_payment_remains_without_payer_and_follows_refund_rule(
     runtime, clock, leaver, organizer, run_jobs, notice, expected_status
 ):
     event = await create_event(runtime, organizer.user, fee_cents=4000, start_at=clock.get_time() + notice)
-    await pay_for_purchase(leaver, "event", (await register(leaver, event))["id"])
+    await pay_for_purchase(leaver, "event", (await register_client(leaver, event))["id"])
 
     await leaver.request_json("DELETE", "/api/me")
     await run_jobs()

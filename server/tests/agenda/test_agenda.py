@@ -10,7 +10,7 @@ from tests.factories.bookings import create_paid_booking
 from tests.factories.coaching import create_coach, create_requested_session
 from tests.factories.courts import create_court
 from tests.factories.events import create_event
-from tests.factories.registrations import create_registration, register
+from tests.factories.registrations import create_registration, register_client
 from tests.support import record_queries
 
 
@@ -35,14 +35,14 @@ async def test_upcoming_items_are_ordered_by_start(runtime, player, enter_event)
 
 
 async def test_unpaid_hold_is_action_item(runtime, organizer, player):
-    await register(player, await create_event(runtime, organizer.user, fee_cents=4000))
+    await register_client(player, await create_event(runtime, organizer.user, fee_cents=4000))
 
     assert await list_upcoming_values(player, "status", "actionItems") == ["payment_due"]
     assert await list_upcoming_values(player, "status") == []
 
 
 async def test_overdue_hold_is_omitted(runtime, organizer, player, clock):
-    await register(player, await create_event(runtime, organizer.user, fee_cents=4000))
+    await register_client(player, await create_event(runtime, organizer.user, fee_cents=4000))
     clock.advance_time(timedelta(minutes=15))
 
     assert await list_upcoming_values(player, "status", "actionItems") == []
@@ -64,8 +64,8 @@ async def test_teammate_is_not_asked_to_pay(runtime, organizer, player):
 
 async def test_waitlisted_item_has_position(runtime, organizer, player):
     event = await create_event(runtime, organizer.user, capacity=1)
-    await register(organizer, event)
-    await register(player, event)
+    await register_client(organizer, event)
+    await register_client(player, event)
 
     assert await list_upcoming_values(player, "waitlistPosition") == [1]
 

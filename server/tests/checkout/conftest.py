@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.factories.events import create_event
-from tests.factories.registrations import register
+from tests.factories.registrations import register_client
 
 
 @pytest.fixture
@@ -14,7 +14,7 @@ async def event(runtime, organizer):
 @pytest.fixture
 async def hold_id(player, event):
     """The id of the player's unpaid registration."""
-    return (await register(player, event))["id"]
+    return (await register_client(player, event))["id"]
 
 
 @pytest.fixture

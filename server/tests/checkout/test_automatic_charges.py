@@ -7,7 +7,7 @@ from tests.factories.payments import (
     assert_reconciled,
     save_card,
 )
-from tests.factories.registrations import register
+from tests.factories.registrations import register_client
 
 
 @pytest.fixture
@@ -17,9 +17,9 @@ def queue_automatic_charge(runtime, organizer, player, sign_in):
     async def promote_player(card_number):
         event = await create_event(runtime, organizer.user, fee_cents=4000, capacity=1)
         other_player = await sign_in()
-        other_hold = await register(other_player, event)
+        other_hold = await register_client(other_player, event)
         card = await save_card(player, card_number)
-        registration = await register(player, event, allowsAutoCharge=True)
+        registration = await register_client(player, event, allowsAutoCharge=True)
         await other_player.post_json(f"/api/registrations/{other_hold['id']}/cancellation", {})
         return f"/api/checkout/event/{registration['id']}", card
 

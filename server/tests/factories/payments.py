@@ -4,7 +4,7 @@ from sqlalchemy import select
 
 from cutshot.payments.models import Payment, PaymentStatus
 from cutshot.payouts.models import Payout, PayoutStatus
-from tests.factories.registrations import register
+from tests.factories.registrations import register_client
 from tests.support import fetch_all, insert_rows
 
 VALID_CARD_NUMBER = "4242424242424242"
@@ -63,7 +63,7 @@ async def create_payment(runtime, user, kind, purchase_id, amount_cents, **overr
 
 
 async def create_paid_registration(client, event):
-    registration = await register(client, event)
+    registration = await register_client(client, event)
     response = await pay_for_purchase(client, "event", registration["id"])
     assert response.status_code == 200, response.text
     return registration

@@ -23,6 +23,6 @@ async def create_registration(runtime, event, *users, **overrides):
     return registration
 
 
-async def register(client, event, **body):
+async def register_client(client, event, **body):
     """Register through the API, and return the response body."""
     return await client.post_json(f"/api/events/{event.id}/registrations", body)

@@ -6,7 +6,7 @@ from cutshot.events.models import EventStatus
 from tests.factories.events import create_event, edit_event
 from tests.factories.matches import create_tournament
 from tests.factories.payments import pay_for_purchase
-from tests.factories.registrations import create_registration, register
+from tests.factories.registrations import create_registration, register_client
 from tests.support import get_error
 
 
@@ -30,7 +30,7 @@ async def test_edit_requires_the_events_own_organizer(runtime, organizer, sign_i
 
 async def test_new_fee_leaves_existing_entries_unchanged(runtime, organizer, player):
     event = await create_event(runtime, organizer.user, fee_cents=4000)
-    await register(player, event)
+    await register_client(player, event)
 
     await edit_event(organizer, event, feeCents=6000)
 
@@ -40,7 +40,7 @@ async def test_new_fee_leaves_existing_entries_unchanged(runtime, organizer, pla
 
 async def test_more_capacity_promotes_the_waitlist(runtime, organizer, player):
     event = await create_event_with_guests(runtime, organizer, 2, capacity=2)
-    await register(player, event)
+    await register_client(player, event)
 
     await edit_event(organizer, event, capacity=3)
 
@@ -79,7 +79,7 @@ async def test_major_change_allows_a_late_refund(
 ):
     start_at = clock.get_time() + timedelta(days=1)
     event = await create_event(runtime, organizer.user, fee_cents=4000, start_at=start_at)
-    await pay_for_purchase(player, "event", (await register(player, event))["id"])
+    await pay_for_purchase(player, "event", (await register_client(player, event))["id"])
 
     await edit_event(organizer, event, startAt=start_at + start_shift, venueText=venue_text)
 

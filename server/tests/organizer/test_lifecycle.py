@@ -5,7 +5,7 @@ from cutshot.events.schemas import EventSummary
 from tests.factories.events import build_event_body, create_event
 from tests.factories.matches import create_tournament
 from tests.factories.payments import pay_for_purchase
-from tests.factories.registrations import register
+from tests.factories.registrations import register_client
 from tests.support import get_error
 
 
@@ -16,7 +16,7 @@ async def get_status(client, event):
 async def create_paid_event(runtime, organizer, players):
     event = await create_event(runtime, organizer.user, fee_cents=4000)
     for player in players:
-        await pay_for_purchase(player, "event", (await register(player, event))["id"])
+        await pay_for_purchase(player, "event", (await register_client(player, event))["id"])
     return event
 
 

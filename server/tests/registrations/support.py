@@ -3,7 +3,7 @@ from sqlalchemy import select
 from cutshot.events.models import Event
 from cutshot.registrations.models import Registration
 from tests.factories.payments import pay_for_purchase
-from tests.factories.registrations import register
+from tests.factories.registrations import register_client
 from tests.support import fetch_all
 
 FEE_CENTS = 4000
@@ -35,12 +35,12 @@ async def run_action(client, registration, action, **body):
     return await client.post_json(f"/api/registrations/{registration['id']}/{action}", body)
 
 
-async def cancel(client, registration, **body):
+async def cancel_entry(client, registration, **body):
     return await run_action(client, registration, "cancellation", **body)
 
 
 async def register_and_pay(client, event, **body):
-    registration = await register(client, event, **body)
+    registration = await register_client(client, event, **body)
     response = await pay_for_purchase(client, "event", registration["id"])
     assert response.is_success, response.text
     return registration

@@ -4,10 +4,10 @@ import pytest
 
 from cutshot.events.service import lock_event
 from cutshot.registrations.cancellation import cancel_event_registrations
-from tests.factories.registrations import register
+from tests.factories.registrations import register_client
 from tests.registrations.support import (
     FEE_CENTS,
-    cancel,
+    cancel_entry,
     get_status,
     get_viewer,
     list_notification_titles,
@@ -30,7 +30,7 @@ async def test_cancellation_refunds_the_stated_amount(
     clock.set_time(paid_event.start_at - notice)
     assert (await get_viewer(player, paid_event))["refundCents"] == refund_cents
 
-    cancelled = await cancel(player, registration, expectedRefundCents=refund_cents)
+    cancelled = await cancel_entry(player, registration, expectedRefundCents=refund_cents)
 
     assert cancelled["status"] == status
     assert await processor.get_balance_cents() == FEE_CENTS - refund_cents
@@ -54,12 +54,12 @@ async def test_rescheduling_extends_refund_of_earlier_registrations_only(
     registration = await register_and_pay(player, event)
     clock.set_time(event.start_at - timedelta(hours=1))
 
-    assert (await cancel(player, registration))["status"] == status
+    assert (await cancel_entry(player, registration))["status"] == status
 
 
 async def test_repeated_cancellation_is_refused(paid_event, player):
     registration = await register_and_pay(player, paid_event)
-    await cancel(player, registration)
+    await cancel_entry(player, registration)
 
     response = await post_action(player, registration, "cancellation")
 
@@ -67,18 +67,18 @@ async def test_repeated_cancellation_is_refused(paid_event, player):
 
 
 async def test_other_player_cannot_cancel(paid_event, player, second_player):
-    response = await post_action(second_player, await register(player, paid_event), "cancellation")
+    response = await post_action(second_player, await register_client(player, paid_event), "cancellation")
 
     assert get_error(response) == (403, "not_registration_manager")
 
 
 async def test_cancelling_drawn_registration_forfeits_its_match(make_event, organizer, player, second_player):
     event = await make_event()
-    registration = await register(player, event)
-    await register(second_player, event)
+    registration = await register_client(player, event)
+    await register_client(second_player, event)
     await organizer.put_json(f"/api/events/{event.id}/draw", {})
 
-    await cancel(player, registration)
+    await cancel_entry(player, registration)
 
     draw = await organizer.get_json(f"/api/events/{event.id}/draw")
     assert [match["outcome"] for match in draw["matches"]] == ["forfeit"]
@@ -89,8 +89,8 @@ async def test_organizer_is_notified_when_a_drawn_entry_leaves(
     make_event, organizer, player, second_player, action
 ):
     event = await make_event()
-    await register(player, event)
-    registration = await register(second_player, event)
+    await register_client(player, event)
+    registration = await register_client(second_player, event)
     await organizer.put_json(f"/api/events/{event.id}/draw", {})
 
     await post_action(second_player, registration, action)
@@ -103,7 +103,7 @@ async def test_event_cancellation_also_refunds_late_cancellations(
 ):
     first = await register_and_pay(player, paid_event)
     clock.set_time(paid_event.start_at - LATE_NOTICE)
-    await cancel(player, first)
+    await cancel_entry(player, first)
     second = await register_and_pay(second_player, paid_event)
 
     async with runtime.open_context() as context:

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.factories.registrations import register
+from tests.factories.registrations import register_client
 from tests.factories.teams import create_team
 from tests.registrations.support import (
     get_own_registration,
@@ -24,7 +24,7 @@ async def team(runtime, player, second_player, third_player):
 
 @pytest.fixture
 async def registration(event, team, player, second_player):
-    return await register(player, event, **build_body(team, player, second_player))
+    return await register_client(player, event, **build_body(team, player, second_player))
 
 
 def list_ids(*clients):
@@ -69,7 +69,7 @@ async def test_larger_format_accepts_substitutes(runtime, make_event, player, si
     members = [(await sign_in()).user for _ in range(3)]
     team = await create_team(runtime, player.user, *members)
 
-    registration = await register(player, await make_event(team_size=3), teamId=str(team.id))
+    registration = await register_client(player, await make_event(team_size=3), teamId=str(team.id))
 
     assert len(registration["players"]) == 4
 

@@ -5,7 +5,7 @@ from datetime import timedelta
 import pytest
 
 from cutshot.core.enums import PaymentMode
-from tests.factories.registrations import create_registration, register
+from tests.factories.registrations import create_registration, register_client
 from tests.factories.teams import create_team
 from tests.factories.users import create_user
 from tests.support import get_error, record_queries
@@ -24,7 +24,7 @@ async def create_download_path(organizer, event):
 async def test_search_matches_team_and_player_names(runtime, make_event, organizer, player, search):
     event = await make_event(team_size=2)
     partner = await create_user(runtime, display_name="José Vega")
-    await register(player, event, teamId=str((await create_team(runtime, player.user, partner)).id))
+    await register_client(player, event, teamId=str((await create_team(runtime, player.user, partner)).id))
     await create_registration(runtime, event, guest_name="Net Gains")
 
     assert await list_names(organizer, event, search=search) == ["Block Party"]
@@ -32,8 +32,8 @@ async def test_search_matches_team_and_player_names(runtime, make_event, organiz
 
 async def test_filter_and_counts_follow_status(make_event, organizer, second_player, third_player):
     event = await make_event(capacity=1, fee_cents=500, payment_mode=PaymentMode.IN_PERSON)
-    await register(second_player, event)
-    await register(third_player, event)
+    await register_client(second_player, event)
+    await register_client(third_player, event)
 
     summary = await organizer.get_json(f"/api/events/{event.id}/registration-summary")
 

@@ -4,10 +4,10 @@ import pytest
 
 from cutshot.core.enums import PaymentMode
 from tests.factories.payments import pay_for_purchase
-from tests.factories.registrations import register
+from tests.factories.registrations import register_client
 from tests.registrations.support import (
     FEE_CENTS,
-    cancel,
+    cancel_entry,
     get_own_registration,
     get_status,
     post_action,
@@ -20,13 +20,13 @@ from tests.support import get_error
 
 @pytest.mark.parametrize("action", ["approval", "refund", "waitlisting", "release"])
 async def test_action_requires_event_organizer(paid_event, player, action):
-    response = await post_action(player, await register(player, paid_event), action)
+    response = await post_action(player, await register_client(player, paid_event), action)
 
     assert get_error(response) == (403, "not_organizer")
 
 
 async def test_approved_hold_is_confirmed_and_cannot_be_charged(paid_event, organizer, player):
-    hold = await register(player, paid_event)
+    hold = await register_client(player, paid_event)
 
     await run_action(organizer, hold, "approval")
 
@@ -37,8 +37,8 @@ async def test_approved_hold_is_confirmed_and_cannot_be_charged(paid_event, orga
 async def test_approval_past_capacity_needs_confirmation(
     runtime, paid_event, organizer, player, second_player
 ):
-    await register(player, paid_event)
-    waitlisted = await register(second_player, paid_event)
+    await register_client(player, paid_event)
+    waitlisted = await register_client(second_player, paid_event)
     assert get_error(await post_action(organizer, waitlisted, "approval")) == (409, "capacity_exceeded")
 
     await run_action(organizer, waitlisted, "approval", exceedsCapacity=True)
@@ -61,7 +61,7 @@ async def test_organizer_refunds_in_full_after_deadline(
 async def test_organizer_refunds_late_cancellation(runtime, paid_event, organizer, player, clock):
     registration = await register_and_pay(player, paid_event)
     clock.set_time(paid_event.start_at - timedelta(hours=1))
-    await cancel(player, registration)
+    await cancel_entry(player, registration)
 
     await run_action(organizer, registration, "refund")
 
@@ -71,10 +71,10 @@ async def test_organizer_refunds_late_cancellation(runtime, paid_event, organize
 async def test_withdrawn_offer_goes_to_next_registration(
     runtime, paid_event, organizer, player, second_player, third_player
 ):
-    hold = await register(player, paid_event)
-    offer = await register(second_player, paid_event)
-    third = await register(third_player, paid_event)
-    await cancel(player, hold)
+    hold = await register_client(player, paid_event)
+    offer = await register_client(second_player, paid_event)
+    third = await register_client(third_player, paid_event)
+    await cancel_entry(player, hold)
 
     await run_action(organizer, offer, "refund")
 
@@ -105,9 +105,9 @@ async def test_released_registration_is_promoted_and_pays_again(paid_event, orga
 async def test_moved_registration_joins_end_of_waitlist(
     paid_event, organizer, player, second_player, third_player
 ):
-    registration = await register(player, paid_event)
-    await register(second_player, paid_event)
-    await register(third_player, paid_event)
+    registration = await register_client(player, paid_event)
+    await register_client(second_player, paid_event)
+    await register_client(third_player, paid_event)
 
     await run_action(organizer, registration, "waitlisting")
     await run_action(organizer, registration, "release")
@@ -124,7 +124,7 @@ async def test_moved_registration_joins_end_of_waitlist(
 )
 async def test_attendance_update_is_shown_to_player(make_event, organizer, player, update, field, expected):
     event = await make_event(fee_cents=FEE_CENTS, payment_mode=PaymentMode.IN_PERSON)
-    registration = await register(player, event)
+    registration = await register_client(player, event)
 
     await organizer.request_json("PATCH", f"/api/registrations/{registration['id']}/attendance", update)
 
@@ -163,7 +163,7 @@ async def test_guests_past_capacity_need_confirmation(paid_event, organizer):
 
 async def test_event_takes_at_most_256_registrations(make_event, organizer, player):
     event = await make_event()
-    await register(player, event)
+    await register_client(player, event)
     body = {"names": "\n".join(f"Guest {index}" for index in range(256)), "exceedsCapacity": True}
 
     response = await organizer.post(f"/api/events/{event.id}/guest-registrations", json=body)

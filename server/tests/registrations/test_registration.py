@@ -8,10 +8,10 @@ from cutshot.core.enums import PaymentMode
 from cutshot.events.models import EventStatus, EventType
 from cutshot.registrations.models import Registration, RegistrationStatus
 from tests.factories.payments import DECLINED_CARD_NUMBER, pay_for_purchase
-from tests.factories.registrations import register
+from tests.factories.registrations import register_client
 from tests.registrations.support import (
     FEE_CENTS,
-    cancel,
+    cancel_entry,
     get_own_registration,
     get_status,
     get_viewer,
@@ -26,7 +26,7 @@ async def post_registration(client, event, **body):
 
 
 async def test_free_registration_is_confirmed(make_event, player):
-    registration = await register(player, await make_event())
+    registration = await register_client(player, await make_event())
 
     assert registration["status"] == "confirmed"
 
@@ -34,7 +34,7 @@ async def test_free_registration_is_confirmed(make_event, player):
 async def test_in_person_fee_needs_no_hold_and_shows_as_unpaid(make_event, player):
     event = await make_event(fee_cents=FEE_CENTS, payment_mode=PaymentMode.IN_PERSON)
 
-    registration = await register(player, event)
+    registration = await register_client(player, event)
 
     assert (registration["status"], registration["paymentState"]) == ("confirmed", "unpaid")
 
@@ -49,7 +49,7 @@ async def test_payment_confirms_hold(paid_event, player):
 async def test_acceptance_11_declined_card_keeps_hold_for_15_minutes(
     runtime, paid_event, player, clock, run_jobs
 ):
-    registration = await register(player, paid_event)
+    registration = await register_client(player, paid_event)
 
     response = await pay_for_purchase(player, "event", registration["id"], number=DECLINED_CARD_NUMBER)
     assert get_error(response) == (402, "card_declined")
@@ -67,15 +67,15 @@ async def test_acceptance_11_declined_card_keeps_hold_for_15_minutes(
 async def test_registration_takes_spot_of_overdue_hold_before_job_runs(
     paid_event, player, second_player, clock
 ):
-    await register(player, paid_event)
+    await register_client(player, paid_event)
     clock.advance_time(timedelta(minutes=15))
 
-    assert (await register(second_player, paid_event))["status"] == "pending_payment"
+    assert (await register_client(second_player, paid_event))["status"] == "pending_payment"
 
 
 async def test_fourth_hold_is_refused(make_event, player):
     for _ in range(3):
-        await register(player, await make_event(fee_cents=FEE_CENTS))
+        await register_client(player, await make_event(fee_cents=FEE_CENTS))
 
     response = await post_registration(player, await make_event(fee_cents=FEE_CENTS))
 
@@ -84,20 +84,20 @@ async def test_fourth_hold_is_refused(make_event, player):
 
 async def test_second_registration_of_one_player_is_refused(make_event, player):
     event = await make_event()
-    await register(player, event)
+    await register_client(player, event)
 
     assert get_error(await post_registration(player, event)) == (409, "already_registered")
 
 
 async def test_player_can_register_again_after_cancelling(make_event, player):
     event = await make_event()
-    await cancel(player, await register(player, event))
+    await cancel_entry(player, await register_client(player, event))
 
-    assert (await register(player, event))["status"] == "confirmed"
+    assert (await register_client(player, event))["status"] == "confirmed"
 
 
 async def test_last_spot_marks_event_full(runtime, paid_event, player):
-    await register(player, paid_event)
+    await register_client(player, paid_event)
 
     assert (await reload_event(runtime, paid_event)).status == EventStatus.FULL
 
@@ -127,7 +127,7 @@ async def test_50_simultaneous_registrations_give_8_holds_and_an_ordered_waitlis
     event = await make_event(capacity=8, fee_cents=FEE_CENTS)
     players = [await sign_in() for _ in range(50)]
 
-    responses = await asyncio.gather(*(register(player, event) for player in players))
+    responses = await asyncio.gather(*(register_client(player, event) for player in players))
 
     positions = {response["id"]: response["waitlistPosition"] for response in responses}
     registrations = await fetch_all(runtime, select(Registration).order_by(Registration.sequence))

@@ -103,7 +103,7 @@ class RegistrationMachine(RuleBasedStateMachine):
 
     @precondition(has_active_registration)
     @rule(index=INDEXES)
-    def cancel(self, index):
+    def cancel_entry(self, index):
         registration, player = self.pick_registration(index, *ACTIVE_STATUSES)
         self.send(player.post(f"/api/registrations/{registration.id}/cancellation", json={}))
 

@@ -1,5 +1,5 @@
 from cutshot.registrations.user_data import remove_user_data
-from tests.factories.registrations import register
+from tests.factories.registrations import register_client
 from tests.factories.teams import create_team
 from tests.registrations.support import FEE_CENTS, get_status, get_viewer, register_and_pay
 
@@ -35,7 +35,7 @@ async def test_team_with_no_other_member_is_disbanded_and_cancelled(
     runtime, make_event, player, second_player
 ):
     team = await create_team(runtime, player.user, second_player.user)
-    registration = await register(player, await make_event(team_size=2), teamId=str(team.id))
+    registration = await register_client(player, await make_event(team_size=2), teamId=str(team.id))
     await remove_user(runtime, second_player)
 
     await remove_user(runtime, player)

@@ -21,7 +21,7 @@ async def team(runtime, captain, member):
     return await create_team(runtime, captain.user, member.user)
 
 
-async def invite(captain, team, username):
+async def invite_player(captain, team, username):
     return await captain.post(f"/api/teams/{team.id}/invitations", json={"username": username})
 
 
@@ -81,20 +81,20 @@ async def test_reset_invalidates_old_share_code(team, captain, player):
 
 
 async def test_share_code_is_hidden_from_invited_player(team, captain, player):
-    await invite(captain, team, player.user.username)
+    await invite_player(captain, team, player.user.username)
 
     assert (await player.get_json(f"/api/teams/{team.id}"))["shareCode"] is None
 
 
 async def test_invitation_ignores_case_and_at_sign_of_username(team, captain, player):
-    await invite(captain, team, f" @{player.user.username.upper()} ")
+    await invite_player(captain, team, f" @{player.user.username.upper()} ")
 
     assert await list_teams(player) == [("Block Party", "invited")]
 
 
 async def test_invitations_are_listed_before_teams(runtime, team, captain, player):
     await create_team(runtime, player.user, name="Aces")
-    await invite(captain, team, player.user.username)
+    await invite_player(captain, team, player.user.username)
 
     first_page = await player.get_json("/api/teams", limit=1)
 
@@ -102,21 +102,21 @@ async def test_invitations_are_listed_before_teams(runtime, team, captain, playe
 
 
 async def test_unknown_username_is_reported(team, captain):
-    assert get_error(await invite(captain, team, "nobody")) == (404, "username_not_found")
+    assert get_error(await invite_player(captain, team, "nobody")) == (404, "username_not_found")
 
 
 async def test_member_cannot_be_invited_again(team, captain, member):
-    assert get_error(await invite(captain, team, member.user.username)) == (409, "already_member")
+    assert get_error(await invite_player(captain, team, member.user.username)) == (409, "already_member")
 
 
 async def test_blocked_captain_cannot_invite(runtime, team, captain, player):
     await insert_rows(runtime, Block(blocker_id=player.user.id, blocked_id=captain.user.id))
 
-    assert get_error(await invite(captain, team, player.user.username)) == (403, "invitation_blocked")
+    assert get_error(await invite_player(captain, team, player.user.username)) == (403, "invitation_blocked")
 
 
 async def test_accepting_invitation_confirms_member(team, captain, player):
-    await invite(captain, team, player.user.username)
+    await invite_player(captain, team, player.user.username)
 
     await player.post_json(f"/api/teams/{team.id}/acceptance")
 
@@ -128,7 +128,7 @@ async def test_accepting_without_invitation_is_refused(team, player):
 
 
 async def test_declining_removes_invitation(team, captain, player):
-    await invite(captain, team, player.user.username)
+    await invite_player(captain, team, player.user.username)
 
     await player.request_json("DELETE", get_member_path(team, player))
 
@@ -137,7 +137,7 @@ async def test_declining_removes_invitation(team, captain, player):
 
 async def test_member_cannot_invite_or_remove(team, captain, member, player):
     responses = [
-        await invite(member, team, player.user.username),
+        await invite_player(member, team, player.user.username),
         await member.delete(get_member_path(team, captain)),
     ]
 
